@@ -1,0 +1,1 @@
+export type AnalyticsCallables = Record<never, never>;

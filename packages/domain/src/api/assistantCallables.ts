@@ -1,0 +1,1 @@
+export type AssistantCallables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type BillingCallables = Record<never, never>;

@@ -1,0 +1,2 @@
+export * from "./parseHandle";
+export * from "./siteUrls";

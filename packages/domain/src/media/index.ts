@@ -1,0 +1,2 @@
+export * from "./imageLimits";
+export * from "./imageUrls";

@@ -1,0 +1,3 @@
+export * from "./allergens";
+export * from "./currencies";
+export * from "./prices";

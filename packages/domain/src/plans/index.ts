@@ -1,0 +1,2 @@
+export * from "./applyPlanLimits";
+export * from "./planLimits";

@@ -1,0 +1,2 @@
+export * from "./localizedText";
+export * from "./normalization";

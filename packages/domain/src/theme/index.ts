@@ -1,0 +1,4 @@
+export * from "./fonts";
+export * from "./pageColors";
+export * from "./pageTheme";
+export * from "./presets";
