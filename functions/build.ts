@@ -1,0 +1,4 @@
+import { buildSync } from "esbuild";
+import { BUNDLE_OPTIONS } from "./bundleOptions";
+
+buildSync({ ...BUNDLE_OPTIONS, entryPoints: ["functions/src/index.ts"], outdir: "functions/dist" });
