@@ -11,3 +11,16 @@ export function enterGuestMode(): void {
 	useAccountStore.setState({ session: { status: "guest" } });
 	usePageStore.setState({ loadStatus: "ready" });
 }
+
+export function leaveGuestMode(): void {
+	useAccountStore.setState({ session: { status: "signedOut" } });
+}
+
+export async function signOut({ auth }: Services): Promise<void> {
+	await auth.signOut();
+	useAccountStore.setState({ session: { status: "signedOut" }, user: null });
+}
+
+export async function removeDeletedAccount(services: Services, _uid: string): Promise<void> {
+	await signOut(services);
+}
