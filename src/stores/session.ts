@@ -1,26 +1,96 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { isEqual } from "es-toolkit";
+import { createId } from "@/lib/createId";
+import { getDeviceLocale } from "@/lib/deviceLocale";
+import type { AuthUser } from "@/services/firebase/authService";
 import type { Services } from "@/services/services";
-import { useAccountStore } from "./accountStore";
-import { usePageStore } from "./pageStore";
+import { type Session, useAccountStore } from "./accountStore";
+import { useConnectionStore } from "./connectionStore";
+import { watchAppState, watchConnection } from "./deviceEvents";
+import { loadPage, unloadPage } from "./pageLoader";
+import { watchPlanExpiry } from "./planExpiry";
+import { createPreferences } from "./preferences";
+import { useSettingsStore } from "./settingsStore";
+import { openGuestPage } from "./sync/guestPage";
+import { openOwnerPage } from "./sync/ownerPage";
+import { eraseReplica } from "./sync/replica";
+import type { SyncDependencies } from "./sync/syncDependencies";
 
-export function startSession(_services: Services): () => void {
-	useAccountStore.setState({ session: { status: "signedOut" } });
-	return () => {};
+/** Restores the settings and the session, then keeps the session's page open. Returns a stop function. */
+export function startSession(services: Services): () => void {
+	const dependencies = createSyncDependencies(services);
+	const { restorePreferences, persistChanges } = createPreferences(dependencies);
+	const stopFunctions = [watchConnection(), watchAppState(), watchPlanExpiry()];
+	let isStopped = false;
+
+	restorePreferences().then((restoredSession) => {
+		if (isStopped) return;
+		stopFunctions.push(persistChanges(), watchSession(dependencies));
+		useAccountStore.setState({ session: restoredSession });
+		stopFunctions.push(services.auth.subscribeToAuthUser(handleAuthUser));
+	});
+
+	return () => {
+		isStopped = true;
+		for (const stop of stopFunctions) stop();
+		unloadPage();
+	};
 }
 
 export function enterGuestMode(): void {
-	useAccountStore.setState({ session: { status: "guest" } });
-	usePageStore.setState({ loadStatus: "ready" });
+	setSession({ status: "guest" });
 }
 
+/** Returns to Welcome. The draft stays on the device. */
 export function leaveGuestMode(): void {
-	useAccountStore.setState({ session: { status: "signedOut" } });
+	setSession({ status: "signedOut" });
 }
 
+/** Pending edits stay on the device, and are sent when the same account signs in again. */
 export async function signOut({ auth }: Services): Promise<void> {
 	await auth.signOut();
-	useAccountStore.setState({ session: { status: "signedOut" }, user: null });
+	setSession({ status: "signedOut" });
 }
 
-export async function removeDeletedAccount(services: Services, _uid: string): Promise<void> {
+/** Signs out and erases the device's copy of the deleted account `uid`. */
+export async function removeDeletedAccount(services: Services, uid: string): Promise<void> {
 	await signOut(services);
+	await unloadPage();
+	await eraseReplica(createSyncDependencies(services), uid);
+}
+
+function setSession(session: Session): void {
+	if (!isEqual(session, useAccountStore.getState().session)) useAccountStore.setState({ session });
+}
+
+function handleAuthUser(authUser: AuthUser | null): void {
+	if (authUser) {
+		setSession({ status: "signedIn", uid: authUser.uid, email: authUser.email });
+	} else if (useAccountStore.getState().session.status === "signedIn") {
+		setSession({ status: "signedOut" });
+	}
+}
+
+function watchSession(dependencies: SyncDependencies): () => void {
+	const { crashReporter } = dependencies;
+	return useAccountStore.subscribe(({ session }, previousState) => {
+		if (session === previousState.session) return;
+		if (session.status === "signedIn") {
+			loadPage((onChange) => openOwnerPage(dependencies, session.uid, onChange), crashReporter);
+		} else if (session.status === "guest") {
+			loadPage((onChange) => openGuestPage(dependencies, onChange), crashReporter);
+		} else {
+			unloadPage();
+		}
+	});
+}
+
+function createSyncDependencies(services: Services): SyncDependencies {
+	return {
+		...services,
+		storage: AsyncStorage,
+		createId,
+		getPageLocale: () => getDeviceLocale(useSettingsStore.getState().appLanguage),
+		isOnline: () => useConnectionStore.getState().isOnline,
+	};
 }

@@ -1,4 +1,4 @@
-import type { MediaUploadError, PageContent, PageEdit, Publication } from "@wijha/domain";
+import type { MediaUploadError, PageContent, PageEdit, Publication, User } from "@wijha/domain";
 
 export type SyncStatus = "savedOnDevice" | "saving" | "saved" | "offline" | "storageFailed";
 
@@ -37,6 +37,8 @@ export interface PageController {
 }
 
 export interface OpenPage extends PageController {
+	getPageState(): PageState;
+	getUser(): User | null;
 	/** Stops all background work and resolves after the last write to the device. */
 	close(): Promise<void>;
 }
