@@ -1,5 +1,13 @@
 import "../functions/emulatorEnvironment";
-import { createServer } from "node:http";
-import { HOST, PORTS } from "../environment";
+import { once } from "es-toolkit";
+import { createFunctionContext } from "../../functions/src/lib/callables";
+import { createPublicSiteFunctions } from "../../functions/src/public-site";
+import { PORTS } from "../environment";
+import { createDevDependencies } from "../functions/dependencies";
+import { startFunctionServer } from "./functionServer";
 
-createServer((_request, response) => response.writeHead(404).end()).listen(PORTS.publicSite, HOST);
+// The Functions emulator forks a worker per concurrent request and prefixes every URL, so the site has its own process.
+const { servePublicSite } = createPublicSiteFunctions(
+	createFunctionContext(once(createDevDependencies)),
+);
+void startFunctionServer(servePublicSite, PORTS.publicSite);

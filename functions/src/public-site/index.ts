@@ -1,8 +1,16 @@
+import { once } from "es-toolkit";
 import { type HttpsFunction, onRequest } from "firebase-functions/https";
 import type { FunctionContext } from "../lib/callables";
+import { createSiteHandler } from "./siteHandler";
 
-export function createPublicSiteFunctions(_context: FunctionContext): {
+export function createPublicSiteFunctions({ getDependencies }: FunctionContext): {
 	servePublicSite: HttpsFunction;
 } {
-	return { servePublicSite: onRequest((_request, response) => void response.sendStatus(404)) };
+	const getSiteHandler = once(() => createSiteHandler(getDependencies()));
+	return {
+		// The caches hold at most about 150 MB; the rest is for rendering and image decoding.
+		servePublicSite: onRequest({ invoker: "public", memory: "1GiB" }, (request, response) =>
+			getSiteHandler()(request, response),
+		),
+	};
 }

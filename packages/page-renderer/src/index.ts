@@ -1,1 +1,13 @@
-export * from "./linkIcons";
+export * from "./documents/renderArticle";
+export * from "./documents/renderErrorDocument";
+export * from "./documents/renderReportForm";
+export { listSiteFontSources } from "./documents/siteLayout";
+export type { RenderedDocument } from "./htmlDocument";
+export { BLOCK_ICONS, type BlockIconName } from "./linkIcons";
+export * from "./page/renderContactCard";
+export type { ImageVariant, RenderOptions } from "./page/renderContext";
+export { PREVIEW_IMAGE_SIZE } from "./page/renderHead";
+export { type FontUsage, listFontUsages, renderPublicPage } from "./page/renderPublicPage";
+export { getNameInitial, resolvePageName } from "./page/visibleContent";
+export * from "./sitePaths";
+export type { FontSource } from "./styles/themeStyles";

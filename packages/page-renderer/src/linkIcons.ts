@@ -39,8 +39,9 @@ export const BLOCK_ICONS: Record<BlockIconName, string> = {
 	menu: renderStrokeIcon(utensils),
 };
 
-function renderStrokeIcon(icon: LucideIconData): string {
-	return buildLucideSvg(icon, { strokeWidth: 1.75 });
+export function renderStrokeIcon(icon: LucideIconData): string {
+	// Inline SVG needs none of these attributes, and the random `key` values do not compress.
+	return buildLucideSvg(icon, { strokeWidth: 1.75 }).replace(/ (?:xmlns|class|key)="[^"]*"/g, "");
 }
 
 function renderBrandIcon({ icon: [width, height, , , pathData] }: IconDefinition): string {

@@ -1,0 +1,31 @@
+import type { Language } from "@wijha/domain";
+import type { Request, RequestHandler, Response } from "express";
+import type { PublishedPage, PublishedPages } from "./publishedPages";
+import { getRequestLanguage } from "./requestLanguage";
+
+type HandleParameters = { handle: string };
+
+/** A published page in the visitor's language. */
+export interface PageVariant {
+	page: PublishedPage;
+	language: Language;
+}
+
+/** Creates the handler of a route with a `:handle` parameter. Without a published page the request continues to the 404. */
+export function createPageHandler(
+	publishedPages: PublishedPages,
+	handleRequest: (
+		request: Request<HandleParameters>,
+		response: Response,
+		variant: PageVariant,
+	) => void | Promise<void>,
+): RequestHandler<HandleParameters> {
+	return async (request, response, next) => {
+		const page = await publishedPages.findByHandle(request.params.handle);
+		if (!page) return next();
+		await handleRequest(request, response, {
+			page,
+			language: getRequestLanguage(request, page.content.page.defaultLang),
+		});
+	};
+}
