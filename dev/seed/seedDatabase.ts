@@ -1,18 +1,29 @@
 import type { Plan } from "@wijha/domain";
 import type { Dependencies } from "../../functions/src/dependencies";
 import { getHandleRef } from "../../functions/src/lib/references";
-import { createAccount } from "./createAccount";
+import { createAccount, writePageContent } from "./createAccount";
+import { DALLAH_CONTENT } from "./pages/dallah";
+import { JOURI_CONTENT } from "./pages/jouri";
+import { NIGHTFRAMES_CONTENT } from "./pages/nightframes";
+import type { SeedContent } from "./pages/seedContent";
+import { uploadPictures } from "./uploadPictures";
 
 interface SeedAccount {
 	plan: Plan;
 	email: string;
 	handle: string;
+	seedContent: SeedContent;
 }
 
 export const SEED_ACCOUNTS: readonly SeedAccount[] = [
-	{ plan: "free", email: "free@wijha.test", handle: "jouri" },
-	{ plan: "starter", email: "starter@wijha.test", handle: "nightframes" },
-	{ plan: "pro", email: "pro@wijha.test", handle: "dallah" },
+	{ plan: "free", email: "free@wijha.test", handle: "jouri", seedContent: JOURI_CONTENT },
+	{
+		plan: "starter",
+		email: "starter@wijha.test",
+		handle: "nightframes",
+		seedContent: NIGHTFRAMES_CONTENT,
+	},
+	{ plan: "pro", email: "pro@wijha.test", handle: "dallah", seedContent: DALLAH_CONTENT },
 ];
 
 /** Creates each seed account that does not exist yet. */
@@ -22,5 +33,7 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
 
 async function seedAccount(dependencies: Dependencies, account: SeedAccount): Promise<void> {
 	if ((await getHandleRef(dependencies.firestore, account.handle).get()).exists) return;
-	await createAccount(dependencies, account);
+	const { uid } = await createAccount(dependencies, account);
+	const content = await uploadPictures(dependencies, uid, account.seedContent);
+	await writePageContent(dependencies.firestore, uid, content);
 }
