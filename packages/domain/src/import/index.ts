@@ -1,1 +1,1 @@
-export {};
+export { formatCsv } from "./formatCsv";
