@@ -1,7 +1,7 @@
 import type { BuildOptions } from "esbuild";
 import { dependencies } from "./package.json";
 
-/** Cloud Build installs functions/package.json alone, so every import that it does not list is bundled. */
+/** Cloud Build installs functions/package.json alone, so every import outside its `dependencies` is bundled. */
 export const BUNDLE_OPTIONS: BuildOptions = {
 	bundle: true,
 	platform: "node",

@@ -1,2 +1,3 @@
 export * from "./localizedText";
 export * from "./normalization";
+export * from "./script";

@@ -1,0 +1,5 @@
+export * from "./DirectionScope";
+export * from "./motion";
+export * from "./tokens";
+export * from "./typography";
+export * from "./useTheme";
