@@ -24,6 +24,8 @@ export const userSchema = z.object({
 	aiMonth: z.string(),
 	/** The UUID that a store purchase must carry to belong to this user. */
 	appAccountToken: z.string(),
+	/** Set when a deletion starts, so the app can offer to finish one that was interrupted. */
+	isDeleting: z.boolean().optional(),
 });
 export type User = z.infer<typeof userSchema>;
 

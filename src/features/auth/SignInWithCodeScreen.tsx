@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+import { Scaffold } from "@/components/page/Scaffold";
+
+export function SignInWithCodeScreen(): ReactNode {
+	return <Scaffold title="SignInWithCode" />;
+}
