@@ -1,4 +1,4 @@
-import { useForm, useStore } from "@tanstack/react-form";
+import { useForm, useSelector } from "@tanstack/react-form";
 import { skipToken, useMutation, useQuery } from "@tanstack/react-query";
 import { type HandleClaimError, parseHandle } from "@wijha/domain";
 import { delay, kebabCase } from "es-toolkit";
@@ -51,8 +51,8 @@ export function useHandleForm(onClaimed?: (handle: string) => void): HandleForm 
 			else playHaptic("error");
 		},
 	});
-	const input = useStore(form.store, ({ values }) => values.input);
-	const wasSubmitted = useStore(form.store, ({ submissionAttempts }) => submissionAttempts > 0);
+	const input = useSelector(form.store, ({ values }) => values.input);
+	const wasSubmitted = useSelector(form.store, ({ submissionAttempts }) => submissionAttempts > 0);
 
 	const parsedInput = parseHandle(input);
 	const newHandle =

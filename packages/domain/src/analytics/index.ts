@@ -1,1 +1,6 @@
-export {};
+export * from "./analyticsRanges";
+export * from "./analyticsReport";
+export * from "./calendarDates";
+export * from "./linkRanking";
+export * from "./rates";
+export * from "./trafficSources";
