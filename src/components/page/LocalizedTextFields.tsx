@@ -1,0 +1,71 @@
+import {
+	getOtherLanguage,
+	getTextDirection,
+	type Language,
+	type LocalizedText,
+} from "@wijha/domain";
+import { type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { TextField, type TextFieldProps, type TextFieldRef } from "@/components/ui/TextField";
+import { useSettingsStore } from "@/stores/settingsStore";
+
+interface LocalizedTextFieldsProps {
+	/** Names both fields: "Name" gives "Name in English" and "Name in Arabic". */
+	label: string;
+	value: LocalizedText;
+	/** Receives the text as typed, which can exceed maxLength. */
+	onChange(value: LocalizedText): void;
+	maxLength: number;
+	multiline?: boolean;
+	placeholder?: LocalizedText;
+	/** Shown under the first field. */
+	error?: string;
+	autoFocus?: boolean;
+}
+
+/** The two fields of one LocalizedText. The editing language comes first. */
+export function LocalizedTextFields({
+	label,
+	value,
+	onChange,
+	maxLength,
+	multiline = false,
+	placeholder,
+	error,
+	autoFocus,
+}: LocalizedTextFieldsProps): ReactNode {
+	const { t } = useTranslation();
+	const editingLanguage = useSettingsStore((settings) => settings.editingLanguage);
+	const secondFieldRef = useRef<TextFieldRef>(null);
+
+	function getFieldProps(language: Language): TextFieldProps {
+		return {
+			label: t(`editor.fieldInLanguage.${language}`, { label }),
+			value: value[language],
+			onChangeText: (text) => onChange({ ...value, [language]: text }),
+			direction: getTextDirection(language),
+			placeholder: placeholder?.[language],
+			maxLength,
+			multiline,
+			autoComplete: "off",
+		};
+	}
+
+	return (
+		<>
+			<TextField
+				{...getFieldProps(editingLanguage)}
+				error={error}
+				autoFocus={autoFocus}
+				returnKeyType={multiline ? "default" : "next"}
+				submitBehavior={multiline ? "newline" : "submit"}
+				onSubmitEditing={multiline ? undefined : () => secondFieldRef.current?.focus()}
+			/>
+			<TextField
+				{...getFieldProps(getOtherLanguage(editingLanguage))}
+				ref={secondFieldRef}
+				returnKeyType={multiline ? "default" : "done"}
+			/>
+		</>
+	);
+}
