@@ -81,7 +81,12 @@ export function findExceededLimit(
 
 	const overflowBefore = findPlanOverflow(before, plan);
 	const overflowAfter = findPlanOverflow(after, plan);
-	return COUNTED_LIMITS.find((limit) => overflowAfter[limit].size > overflowBefore[limit].size);
+	const exceededLimit = COUNTED_LIMITS.find(
+		(limit) => overflowAfter[limit].size > overflowBefore[limit].size,
+	);
+	// Reordering categories changes how many items are in the excess ones, without adding any.
+	const addsVisibleItems = countVisibleItems(after) > countVisibleItems(before);
+	return exceededLimit === "menuItems" && !addsVisibleItems ? undefined : exceededLimit;
 }
 
 /** Finds the collection that the change from `before` to `after` grows beyond MAX_DOCUMENT_COUNTS. */
@@ -94,6 +99,10 @@ export function findExceededMaximum(
 			after[collection].length >
 			Math.max(before[collection].length, MAX_DOCUMENT_COUNTS[collection]),
 	);
+}
+
+function countVisibleItems({ menuItems }: PageContent): number {
+	return menuItems.filter((item) => !item.hidden).length;
 }
 
 function collectIds(documents: readonly PositionedDocument[]): Set<string> {
