@@ -1,5 +1,4 @@
-import { noop } from "es-toolkit";
-import { withTimeout } from "es-toolkit/promise";
+import { noop, withTimeout } from "es-toolkit";
 import { REQUEST_TIMEOUT_MS } from "@/services/requestErrors";
 import type { SyncStatus } from "./pageController";
 import type { Replica } from "./replica";

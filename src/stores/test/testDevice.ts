@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { buildLocalImageUrl, createPageFieldsEdit, type PageEdit } from "@wijha/domain";
+import { createPageFieldsEdit, type PageEdit } from "@wijha/domain";
 import { TEST_LOCALE } from "@wijha/domain/test";
 import { noop } from "es-toolkit";
 import { openGuestPage } from "../sync/guestPage";
@@ -7,6 +7,7 @@ import { openOwnerPage } from "../sync/ownerPage";
 import type { OpenPage } from "../sync/pageController";
 import { MAX_BACKOFF_MS } from "../sync/retryingTask";
 import { createFakeServer, type FakeServer, LATENCY_MS, type Network } from "./fakeServer";
+import { createMemoryImageFiles } from "./memoryImageFiles";
 import { createMemoryStorage } from "./memoryStorage";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-08T12:00:00Z") }));
@@ -26,28 +27,13 @@ export function createBioEdit(en: string): PageEdit {
 /** One installation of the app: its storage, image files and connection to `server`. */
 export function createTestDevice(server: FakeServer = createFakeServer()) {
 	const network: Network = { fault: "none", snapshotLatencyMs: 4 * LATENCY_MS };
-	/** The base64 content of each local image. A file's name is also its URI. */
-	const files = new Map<string, string>();
 	let isOnline = true;
 	let currentPage: OpenPage | undefined;
 
-	async function readFileBase64(uri: string): Promise<string> {
-		const base64 = files.get(uri);
-		if (base64 === undefined) throw new Error(`File ${uri} does not exist`);
-		return base64;
-	}
-
 	const dependencies = {
 		...server.connect(network),
+		...createMemoryImageFiles(),
 		storage: createMemoryStorage(),
-		localImages: {
-			saveImage: async (sourceUri: string, fileName: string) => {
-				files.set(fileName, await readFileBase64(sourceUri));
-			},
-			getImageUri: (fileName: string) => fileName,
-			deleteImage: (fileName: string) => files.delete(fileName),
-		},
-		readFileBase64,
 		auth: { signOut: jest.fn() },
 		crashReporter: { reportError: jest.fn() },
 		createId: randomUUID,
@@ -74,14 +60,7 @@ export function createTestDevice(server: FakeServer = createFakeServer()) {
 		currentPage?.resumeSync?.();
 	}
 
-	/** Stores a picked image and returns its local URL. */
-	function pickImage(base64: string): string {
-		const fileName = `${randomUUID()}.jpg`;
-		files.set(fileName, base64);
-		return buildLocalImageUrl(fileName);
-	}
-
-	return { ...dependencies, network, files, startAsOwner, startAsGuest, setOnline, pickImage };
+	return { ...dependencies, network, startAsOwner, startAsGuest, setOnline };
 }
 
 /** Returns a signed-in device that has loaded its page. */
