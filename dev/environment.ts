@@ -1,4 +1,6 @@
 export const PROJECT_ID = "demo-wijha";
+export const API_KEY = "demo-api-key";
+export const FUNCTIONS_REGION = "us-central1";
 
 /** `npm run dev:phone` sets EXPO_PUBLIC_DEV_HOST to this computer's address on the local network. */
 export const HOST = process.env.EXPO_PUBLIC_DEV_HOST ?? "127.0.0.1";

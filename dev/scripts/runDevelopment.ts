@@ -16,7 +16,7 @@ async function runDevelopment(): Promise<void> {
 }
 
 function printSummary(): void {
-	console.log(`\nWijha is running. Ctrl-C stops everything.\n`);
+	console.log(`\nWijha is running. Emails are printed here. Ctrl-C stops everything.\n`);
 	console.log(`Browser preview  ${APP_PREVIEW_URL}`);
 	console.log(`Expo Go          exp://${HOST}:${PORTS.expo}\n`);
 	console.table(

@@ -5,7 +5,8 @@ import { context as createBuildContext } from "esbuild";
 import waitOn from "wait-on";
 import firebaseConfig from "../../firebase.dev.json";
 import { BUNDLE_OPTIONS } from "../../functions/bundleOptions";
-import { HOST, PORTS, PROJECT_ID } from "../environment";
+import { FUNCTIONS_REGION, HOST, PORTS, PROJECT_ID } from "../environment";
+import { INBOX_PORT, MAIL_HOST } from "../mail/mailAddresses";
 
 const START_TIMEOUT_MS = 180_000;
 const PROBE_TIMEOUT_MS = 1500;
@@ -15,8 +16,9 @@ const READINESS_RESOURCES = [
 	`tcp:${HOST}:${PORTS.auth}`,
 	`tcp:${HOST}:${PORTS.firestore}`,
 	`tcp:${HOST}:${PORTS.publicSite}`,
+	`tcp:${MAIL_HOST}:${INBOX_PORT}`,
 	`tcp:localhost:${PORTS.expo}`,
-	`http-get://${HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1/initializeAccount`,
+	`http-get://${HOST}:${PORTS.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/initializeAccount`,
 ];
 
 export interface StackOptions {
@@ -83,6 +85,7 @@ function startProcesses({ expoArguments, logStream }: StackOptions): Concurrentl
 				command: `firebase emulators:start --config ${prepareEmulatorConfig()} --project ${PROJECT_ID}`,
 				env: { METADATA_SERVER_DETECTION: "none", FUNCTIONS_DISCOVERY_TIMEOUT: "60" },
 			},
+			{ name: "mail", command: "tsx dev/mail/serveMail.ts" },
 			{ name: "site", command: "tsx watch --clear-screen=false dev/scripts/servePublicSite.ts" },
 			{
 				name: "expo",

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { PlanLimitName } from "@wijha/domain";
+import type { PlanLimitName, ThemeFields } from "@wijha/domain";
 
 export type TabRoutes = {
 	Dashboard: undefined;
@@ -20,7 +20,8 @@ export type StackRoutes = {
 	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 	Menu: undefined;
 	Import: { kind: "menu" | "links" };
-	Preview: undefined;
+	/** `themeFields` are unsaved values that replace the page's own. */
+	Preview: { themeFields: Partial<ThemeFields> } | undefined;
 	Share: undefined;
 	/** `limit` is the plan limit that led the user here. */
 	Plans: { limit?: PlanLimitName } | undefined;

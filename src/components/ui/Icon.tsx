@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import LogOut from "lucide-react-native/icons/log-out";
 import type { ReactNode } from "react";
@@ -7,7 +8,7 @@ import { View } from "react-native";
 import { type ColorName, SIZES, useLayoutDirection, useTheme } from "@/theme";
 
 /** The icons that point along the reading direction, and so are mirrored in a right-to-left layout. */
-const DIRECTIONAL_ICONS = new Set<LucideIcon>([ArrowLeft, ChevronRight, LogOut]);
+const DIRECTIONAL_ICONS = new Set<LucideIcon>([ArrowLeft, ArrowUpRight, ChevronRight, LogOut]);
 
 interface IconProps {
 	icon: LucideIcon;

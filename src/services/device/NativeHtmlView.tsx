@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useReducer } from "react";
 import { WebView, type WebViewNavigation } from "react-native-webview";
 import type { HtmlViewProps } from "./deviceServices";
 
@@ -7,6 +7,9 @@ export function NativeHtmlView({
 	accessibilityLabel,
 	onLinkPress,
 }: HtmlViewProps): ReactNode {
+	// The system can end the web view's process in the background, which leaves the view blank until it is remounted.
+	const [mountCount, remountWebView] = useReducer((count: number) => count + 1, 0);
+
 	function handleNavigationRequest({ url }: WebViewNavigation): boolean {
 		// `html` and its fragment links load as about:blank.
 		if (url.startsWith("about:")) return true;
@@ -16,10 +19,13 @@ export function NativeHtmlView({
 
 	return (
 		<WebView
+			key={mountCount}
 			accessibilityLabel={accessibilityLabel}
 			source={{ html }}
 			originWhitelist={["*"]}
 			onShouldStartLoadWithRequest={handleNavigationRequest}
+			onContentProcessDidTerminate={remountWebView}
+			onRenderProcessGone={remountWebView}
 			allowsLinkPreview={false}
 			style={{ backgroundColor: "transparent" }}
 		/>

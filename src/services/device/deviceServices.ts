@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { DateTimePickerProps } from "./dateTimePicker";
 
 export type Appearance = "system" | "light" | "dark";
 
@@ -28,6 +29,7 @@ export interface LocalImageStore {
 /** The device features whose libraries have no browser implementation. */
 export interface DeviceServices {
 	HtmlView: ComponentType<HtmlViewProps>;
+	DateTimePicker: ComponentType<DateTimePickerProps>;
 	localImages: LocalImageStore;
 	readFileBase64(uri: string): Promise<string>;
 	readFileBytes(uri: string): Promise<Uint8Array>;

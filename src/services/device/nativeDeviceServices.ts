@@ -3,6 +3,7 @@ import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
 import { Appearance, Linking } from "react-native";
 import type { DeviceServices, ExportedFile, LocalImageStore } from "./deviceServices";
+import { NativeDateTimePicker } from "./NativeDateTimePicker";
 import { NativeHtmlView } from "./NativeHtmlView";
 
 const UNIFORM_TYPE_IDENTIFIERS: Record<ExportedFile["mimeType"], string> = {
@@ -21,6 +22,7 @@ const localImages: LocalImageStore = {
 };
 
 export const nativeDeviceServices: DeviceServices = {
+	DateTimePicker: NativeDateTimePicker,
 	HtmlView: NativeHtmlView,
 	localImages,
 	readFileBase64: (uri) => new File(uri).base64(),

@@ -29,7 +29,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<Sheet title={title} onClose={onClose}>
+		<Sheet title={title} onClose={onClose} canClose={!isLoading}>
 			<Text color="textSecondary" style={{ marginBottom: 8 }}>
 				{message}
 			</Text>
@@ -40,7 +40,12 @@ export function ConfirmSheet({
 				isLoading={isLoading}
 				onPress={onConfirm}
 			/>
-			<Button variant="secondary" label={cancelLabel ?? t("common.cancel")} onPress={onClose} />
+			<Button
+				variant="secondary"
+				isDisabled={isLoading}
+				label={cancelLabel ?? t("common.cancel")}
+				onPress={onClose}
+			/>
 		</Sheet>
 	);
 }
