@@ -5,13 +5,15 @@ import {
 	type PageLocale,
 	type PageStatus,
 	type Plan,
+	type ProductId,
 } from "@wijha/domain";
-import { addYears } from "date-fns/addYears";
 import { chunk } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
 import { initializeAccount } from "../../functions/src/accounts/initializeAccount";
+import { syncSubscription } from "../../functions/src/billing/syncSubscription";
 import type { Dependencies } from "../../functions/src/dependencies";
 import { getHandleRef, getPageRef, getUserRef } from "../../functions/src/lib/references";
+import { createFakeReceipt, createFakeSubscription } from "../billing/fakeReceipts";
 
 export const TEST_PASSWORD = "wijha-test-1";
 
@@ -53,8 +55,7 @@ export async function createAccount(
 	const { uid } = await auth.createUser({ email, password: TEST_PASSWORD, emailVerified: true });
 	await initializeAccount(dependencies, { uid, data: DEFAULT_LOCALE, signedInAt: now });
 
-	if (plan !== "free")
-		await getUserRef(firestore, uid).update({ plan, planExpiresAt: addYears(now, 1) });
+	if (plan !== "free") await purchaseProduct(dependencies, uid, `wijha.${plan}.year`);
 	if (content) await writePageContent(firestore, uid, content);
 	if (handle) {
 		await getHandleRef(firestore, handle).create({ ownerId: uid });
@@ -83,4 +84,18 @@ export async function writePageContent(
 		}
 	}
 	await pageRef.update({ ...content.page, updatedAt: new Date() });
+}
+
+async function purchaseProduct(
+	dependencies: Dependencies,
+	uid: string,
+	productId: ProductId,
+): Promise<void> {
+	const user = await getUserRef(dependencies.firestore, uid).get();
+	const subscription = createFakeSubscription(
+		productId,
+		user.get("appAccountToken"),
+		dependencies.getCurrentTime(),
+	);
+	await syncSubscription(dependencies, createFakeReceipt(subscription), uid);
 }

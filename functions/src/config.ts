@@ -4,6 +4,17 @@ import * as z from "zod";
 const configSchema = z.object({
 	PUBLIC_BASE_URL: baseUrlSchema,
 	TRUSTED_PROXY_COUNT: z.coerce.number().int().min(1),
+	SUPPORT_EMAIL: z.email(),
+	APP_BUNDLE_ID: z.string().min(1),
+	APP_STORE_ISSUER_ID: z.string().min(1),
+	APP_STORE_KEY_ID: z.string().min(1),
+	APP_STORE_PRIVATE_KEY: z.string().includes("BEGIN PRIVATE KEY"),
+	SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+	MAIL_FROM: z.email(),
+	ASSISTANT_URL: z.url({ protocol: /^https?$/ }),
+	ASSISTANT_MODEL: z.string().min(1),
+	ASSISTANT_API_KEY: z.string().min(1),
+	GUEST_ASSISTANT_DAILY_LIMIT: z.coerce.number().int().min(0),
 	HMAC_SECRET: z.string().min(32),
 });
 export type Config = z.infer<typeof configSchema>;

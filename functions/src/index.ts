@@ -4,16 +4,32 @@ import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { setGlobalOptions } from "firebase-functions/options";
 import { defineInt, defineSecret, defineString } from "firebase-functions/params";
+import { createChatCompletionsModel } from "./assistant/chatCompletionsModel";
+import { createStoreReceiptVerifier } from "./billing/storeReceiptVerifier";
 import { parseConfig } from "./config";
 import { createFunctions } from "./createFunctions";
 import type { Dependencies } from "./dependencies";
+import { createMailSender } from "./mail/mailSender";
 
 // A declared parameter without a value stops `firebase deploy`. At run time each is an environment variable.
 defineString("PUBLIC_BASE_URL");
+defineString("SUPPORT_EMAIL");
+defineString("APP_BUNDLE_ID");
+defineString("APP_STORE_ISSUER_ID");
+defineString("APP_STORE_KEY_ID");
+defineString("MAIL_FROM");
+defineString("ASSISTANT_URL");
+defineString("ASSISTANT_MODEL");
+defineInt("GUEST_ASSISTANT_DAILY_LIMIT");
 defineInt("TRUSTED_PROXY_COUNT");
 setGlobalOptions({
 	region: defineString("REGION"),
-	secrets: [defineSecret("HMAC_SECRET")],
+	secrets: [
+		defineSecret("HMAC_SECRET"),
+		defineSecret("SMTP_URL"),
+		defineSecret("ASSISTANT_API_KEY"),
+		defineSecret("APP_STORE_PRIVATE_KEY"),
+	],
 });
 
 const getDependencies = once((): Dependencies => {
@@ -22,9 +38,18 @@ const getDependencies = once((): Dependencies => {
 	return {
 		firestore: getFirestore(app),
 		auth: getAuth(app),
+		receiptVerifier: createStoreReceiptVerifier(config),
+		assistantModel: createChatCompletionsModel({
+			url: config.ASSISTANT_URL,
+			model: config.ASSISTANT_MODEL,
+			apiKey: config.ASSISTANT_API_KEY,
+		}),
+		sendMail: createMailSender({ smtpUrl: config.SMTP_URL, fromAddress: config.MAIL_FROM }),
 		getCurrentTime: () => new Date(),
 		publicBaseUrl: config.PUBLIC_BASE_URL,
 		trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+		supportEmail: config.SUPPORT_EMAIL,
+		guestAssistantDailyLimit: config.GUEST_ASSISTANT_DAILY_LIMIT,
 		hmacSecret: config.HMAC_SECRET,
 	};
 });

@@ -1,8 +1,21 @@
-import type { BillingCallables } from "@wijha/domain";
+import { type BillingCallables, receiptSchema } from "@wijha/domain";
+import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 import type { CallableFunctions, FunctionContext } from "../lib/callables";
+import { recheckSubscriptions } from "./recheckSubscriptions";
+import { syncSubscription } from "./syncSubscription";
 
-export function createBillingFunctions(
-	_context: FunctionContext,
-): CallableFunctions<BillingCallables> {
-	return {} as never;
+export function createBillingFunctions({
+	createOwnerCallable,
+	getDependencies,
+}: FunctionContext): CallableFunctions<BillingCallables> & {
+	recheckSubscriptions: ScheduleFunction;
+} {
+	return {
+		verifyPurchase: createOwnerCallable(receiptSchema, (dependencies, { data, uid }) =>
+			syncSubscription(dependencies, data, uid),
+		),
+		recheckSubscriptions: onSchedule({ schedule: "every 60 minutes", timeoutSeconds: 1800 }, () =>
+			recheckSubscriptions(getDependencies()),
+		),
+	};
 }
