@@ -1,3 +1,4 @@
+import { type Subscription, subscriptionSchema } from "@wijha/domain";
 import {
 	collection,
 	type Firestore,
@@ -10,7 +11,7 @@ import {
 export interface SubscriptionRepository {
 	subscribeToSubscriptions(
 		uid: string,
-		onSubscriptions: (subscriptions: unknown[]) => void,
+		onSubscriptions: (subscriptions: Subscription[]) => void,
 		onError: (error: unknown) => void,
 	): Unsubscribe;
 }
@@ -20,7 +21,11 @@ export function createSubscriptionRepository(firestore: Firestore): Subscription
 		subscribeToSubscriptions: (uid, onSubscriptions, onError) =>
 			onSnapshot(
 				query(collection(firestore, "subscriptions"), where("userId", "==", uid)),
-				({ docs }) => onSubscriptions(docs.map((subscription) => subscription.data())),
+				// A product that this version of the app does not know is skipped.
+				({ docs }) =>
+					onSubscriptions(
+						docs.flatMap((document) => subscriptionSchema.safeParse(document.data()).data ?? []),
+					),
 				onError,
 			),
 	};

@@ -1,0 +1,48 @@
+import { buildSiteUrl } from "@wijha/domain";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking, StyleSheet, View } from "react-native";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useServices } from "@/services/services";
+import { useSettingsStore } from "@/stores/settingsStore";
+import { SIZES } from "@/theme";
+
+export function StoreLinks({ onRestore }: { onRestore(): void }): ReactNode {
+	const { t } = useTranslation();
+	const { publicBaseUrl } = useServices();
+	const appLanguage = useSettingsStore((settings) => settings.appLanguage);
+	return (
+		<View style={styles.row}>
+			<Touchable onPress={onRestore} style={styles.link}>
+				<Text variant="captionMedium">{t("plans.restore")}</Text>
+			</Touchable>
+			{(["terms", "privacy"] as const).map((route) => (
+				<Touchable
+					key={route}
+					role="link"
+					onPress={() => Linking.openURL(buildSiteUrl(publicBaseUrl, route, appLanguage))}
+					style={styles.link}
+				>
+					<Text variant="captionMedium">{t(`plans.${route}`)}</Text>
+				</Touchable>
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "center",
+		columnGap: 20,
+		marginVertical: -10,
+	},
+	link: {
+		minHeight: SIZES.touchTarget,
+		minWidth: SIZES.touchTarget,
+		alignItems: "center",
+		justifyContent: "center",
+	},
+});
