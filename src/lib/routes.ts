@@ -4,7 +4,8 @@ import type { PlanLimitName, ThemeFields } from "@wijha/domain";
 
 export type TabRoutes = {
 	Dashboard: undefined;
-	Editor: undefined;
+	/** `sheet` opens that sheet when the tab opens. */
+	Editor: { sheet?: "profile" | "add" } | undefined;
 	Theme: undefined;
 	Analytics: undefined;
 	/** `request` makes the assistant start that request when the tab opens. */
