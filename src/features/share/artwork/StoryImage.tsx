@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { Avatar } from "@/components/page/Avatar";
+import { usePageDesign } from "@/components/page/PageDesignContext";
+import { ArtworkQrTile } from "./ArtworkQrTile";
+import { ArtworkCaptions, ArtworkNames, ArtworkUrl } from "./ArtworkText";
+import type { ArtworkProps } from "./artworkProps";
+import { StarPattern } from "./StarPattern";
+
+const HEIGHT = 178;
+/** Story viewers draw their own controls over about 250 px at the top and at the bottom. */
+const SAFE_INSET = 23;
+/** A story is read on a phone screen, which is narrower than the printed card. */
+const TEXT_SCALE = 1.15;
+
+export function StoryImage({ subject, unit }: ArtworkProps): ReactNode {
+	const { theme, colors } = usePageDesign();
+	const { page } = subject;
+	const textUnit = unit * TEXT_SCALE;
+	return (
+		<>
+			<View style={StyleSheet.absoluteFill}>
+				<Svg width={100 * unit} height={HEIGHT * unit} viewBox={`0 0 100 ${HEIGHT}`}>
+					<StarPattern height={HEIGHT} />
+					<Path d="M0 49Q50 21 100 49V168.5H0Z" fill={colors.background} />
+					<Path
+						d="M0 51.2Q50 22.8 100 51.2M0 166.5H100"
+						fill="none"
+						stroke={colors.textAccent}
+						strokeWidth={0.25}
+					/>
+				</Svg>
+			</View>
+			<View style={[styles.content, { paddingTop: SAFE_INSET * unit, paddingBottom: 16 * unit }]}>
+				<View
+					style={{
+						padding: 1.6 * unit,
+						borderRadius: 14 * unit,
+						backgroundColor: colors.background,
+					}}
+				>
+					<Avatar page={page} theme={theme} language={page.defaultLang} size={23 * unit} />
+				</View>
+				<ArtworkNames subject={subject} unit={textUnit} />
+				<ArtworkQrTile value={subject.qrUrl} size={64 * unit} />
+				<View>
+					<ArtworkCaptions subject={subject} unit={textUnit} />
+					<ArtworkUrl subject={subject} unit={textUnit} />
+				</View>
+			</View>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: { flex: 1, alignItems: "center", justifyContent: "space-between" },
+});

@@ -1,0 +1,65 @@
+import Copy from "lucide-react-native/icons/copy";
+import Download from "lucide-react-native/icons/download";
+import Share from "lucide-react-native/icons/share";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useCopyPageLink } from "@/components/page/useCopyPageLink";
+import { Button } from "@/components/ui/Button";
+import { useIsOnline } from "@/stores/connectionStore";
+import type { ArtworkRef } from "../captureArtwork";
+import { EXPORT_FORMATS, type ExportFormatId } from "../exportFormats";
+import { useArtworkExport } from "../hooks/useArtworkExport";
+import { OfflineBanner } from "./OfflineBanner";
+
+interface ShareActionsProps {
+	artworkRef: ArtworkRef;
+	formatId: ExportFormatId;
+	handle: string;
+}
+
+export function ShareActions({ artworkRef, formatId, handle }: ShareActionsProps): ReactNode {
+	const { t } = useTranslation();
+	const isOnline = useIsOnline();
+	const copyPageLink = useCopyPageLink(handle);
+	const { exportArtwork, pendingDestination } = useArtworkExport(
+		artworkRef,
+		EXPORT_FORMATS[formatId],
+		handle,
+	);
+	return (
+		<>
+			{!isOnline && <OfflineBanner />}
+			<Button
+				icon={Share}
+				label={t(`share.formats.${formatId}.action`)}
+				isDisabled={!isOnline}
+				isLoading={pendingDestination === "shareSheet"}
+				onPress={() => exportArtwork("shareSheet")}
+			/>
+			<View style={styles.row}>
+				<Button
+					variant="secondary"
+					icon={Copy}
+					label={t("share.copyLink")}
+					onPress={copyPageLink}
+					style={styles.button}
+				/>
+				<Button
+					variant="secondary"
+					icon={Download}
+					label={t("share.saveToPhotos")}
+					isDisabled={!isOnline}
+					isLoading={pendingDestination === "photos"}
+					onPress={() => exportArtwork("photos")}
+					style={styles.button}
+				/>
+			</View>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", gap: 10 },
+	button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
+});

@@ -1,0 +1,129 @@
+import type { Language, PageContent } from "@wijha/domain";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { I18nManager, useWindowDimensions, View } from "react-native";
+import ColorPicker, { HueSlider, Panel1 } from "reanimated-color-picker";
+import { Button } from "@/components/ui/Button";
+import { FormSheet } from "@/components/ui/sheets/FormSheet";
+import { TextField } from "@/components/ui/TextField";
+import { createThemedStyles, DirectionScope, RADII } from "@/theme";
+import type { ColorFieldName } from "../customTheme";
+import { parseHexColor } from "../parseHexColor";
+import { MiniPreview } from "./MiniPreview";
+
+const COMPACT_WINDOW_HEIGHT = 740;
+
+interface ColorSheetProps {
+	fieldName: ColorFieldName;
+	initialColor: string;
+	content: PageContent;
+	language: Language;
+	onSubmit(color: string): void;
+	onClose(): void;
+}
+
+export function ColorSheet({
+	fieldName,
+	initialColor,
+	content,
+	language,
+	onSubmit,
+	onClose,
+}: ColorSheetProps): ReactNode {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	const windowHeight = useWindowDimensions().height;
+	const previewHeight = windowHeight * (windowHeight < COMPACT_WINDOW_HEIGHT ? 0.26 : 0.34);
+	const [input, setInput] = useState(initialColor);
+	const [hasError, setHasError] = useState(false);
+	/** The last valid value of `input`. */
+	const [color, setColor] = useState(initialColor);
+	// The picker animates to a changed `value`, so a drag updates this only when it ends.
+	const [pickerValue, setPickerValue] = useState(initialColor);
+
+	function handleDrag({ hex }: { hex: string }): void {
+		setInput(hex.toUpperCase());
+		setColor(hex.toUpperCase());
+		setHasError(false);
+	}
+
+	function handleChangeText(text: string): void {
+		setInput(text);
+		setHasError(false);
+		const typedColor = parseHexColor(text);
+		if (!typedColor) return;
+		setColor(typedColor);
+		setPickerValue(typedColor);
+	}
+
+	function handleSubmit(): void {
+		const submittedColor = parseHexColor(input);
+		if (submittedColor) onSubmit(submittedColor);
+		else setHasError(true);
+	}
+
+	return (
+		<FormSheet
+			title={t(`theme.colors.${fieldName}`)}
+			hasUnsavedChanges={parseHexColor(input) !== initialColor}
+			onClose={onClose}
+			footer={<Button label={t("theme.colors.submit")} onPress={handleSubmit} />}
+		>
+			<MiniPreview
+				content={{ ...content, page: { ...content.page, [fieldName]: color } }}
+				language={language}
+				height={previewHeight}
+			/>
+			{/* The picker positions its thumbs by the device's direction, whatever the direction of its parent. */}
+			<DirectionScope direction={I18nManager.isRTL ? "rtl" : "ltr"}>
+				<ColorPicker
+					value={pickerValue}
+					onChangeJS={handleDrag}
+					onCompleteJS={({ hex }) => setPickerValue(hex)}
+					colorAnnouncementFormat="hex"
+					thumbShape="circle"
+					thumbSize={32}
+					sliderThickness={32}
+					boundedThumb
+					style={styles.picker}
+				>
+					<Panel1
+						accessibilityLabel={t("theme.colors.shade")}
+						accessibilityHint={t("theme.colors.shadeHint")}
+						style={{ height: windowHeight * 0.19, borderRadius: RADII.control }}
+					/>
+					<HueSlider
+						accessibilityLabel={t("theme.colors.hue")}
+						style={{ borderRadius: RADII.control }}
+					/>
+				</ColorPicker>
+			</DirectionScope>
+			<TextField
+				label={t("theme.colors.hex")}
+				value={input}
+				onChangeText={handleChangeText}
+				onSubmitEditing={handleSubmit}
+				error={hasError ? t("theme.colors.invalidHex") : undefined}
+				direction="ltr"
+				leading={<View style={[styles.swatch, { backgroundColor: color }]} />}
+				autoCapitalize="characters"
+				autoComplete="off"
+				autoCorrect={false}
+				keyboardType="ascii-capable"
+				returnKeyType="done"
+				selectTextOnFocus
+			/>
+		</FormSheet>
+	);
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+	picker: { gap: 12 },
+	swatch: {
+		width: 24,
+		height: 24,
+		borderRadius: RADII.full,
+		borderWidth: 1,
+		borderColor: colors.control,
+	},
+}));
