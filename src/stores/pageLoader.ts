@@ -16,8 +16,8 @@ let lastOperation = Promise.resolve();
 export function loadPage(
 	openPage: (onChange: () => void) => Promise<OpenPage>,
 	crashReporter: CrashReporter,
-): Promise<void> {
-	const closeOperation = unloadPage();
+): void {
+	unloadPage();
 	const loadId = currentLoadId;
 
 	async function connectPage(): Promise<void> {
@@ -31,24 +31,30 @@ export function loadPage(
 	function handleFailure(error: unknown): void {
 		crashReporter.reportError(error);
 		if (loadId !== currentLoadId) return;
-		const resumeSync = (): Promise<void> => loadPage(openPage, crashReporter);
+		const resumeSync = (): void => loadPage(openPage, crashReporter);
 		setPageController({ ...IN_MEMORY_PAGE_CONTROLLER, resumeSync });
 		usePageStore.setState({ loadStatus: "failed" });
 	}
 
-	lastOperation = closeOperation.then(connectPage).catch(handleFailure);
-	return lastOperation;
+	enqueueStorageOperation(connectPage).catch(handleFailure);
 }
 
-/** Empties the stores at once. Resolves when the page has finished writing to the device. */
-export function unloadPage(): Promise<void> {
+/** Empties the stores at once and closes the page. */
+export function unloadPage(): void {
 	lastOperation = Promise.all([lastOperation, currentPage?.close()]).then(noop);
 	currentLoadId += 1;
 	currentPage = undefined;
 	setPageController(IN_MEMORY_PAGE_CONTROLLER);
 	usePageStore.setState(usePageStore.getInitialState());
 	useAccountStore.setState({ user: null });
-	return lastOperation;
+}
+
+/** Runs `operation` after the unloaded page's last write, and before the next page opens. */
+export function enqueueStorageOperation(operation: () => Promise<void>): Promise<void> {
+	const result = lastOperation.then(operation);
+	// The caller handles a failure, which must not reach later operations.
+	lastOperation = result.catch(noop);
+	return result;
 }
 
 function copyPageToStores(): void {

@@ -25,7 +25,7 @@ export function createPreferences(dependencies: StorageDependencies): Preference
 	const recordStorage = createRecordStorage(dependencies, "preferences", preferencesSchema);
 
 	async function restorePreferences(): Promise<Session> {
-		const preferences = await recordStorage.read().catch(crashReporter.reportError);
+		const preferences = await recordStorage.readRecord().catch(crashReporter.reportError);
 		if (!preferences) return { status: "signedOut" };
 		useSettingsStore.setState(preferences.settings);
 		return preferences.session;
@@ -34,14 +34,14 @@ export function createPreferences(dependencies: StorageDependencies): Preference
 	async function writePreferences(): Promise<void> {
 		const { session } = useAccountStore.getState();
 		const settings = useSettingsStore.getState();
-		await recordStorage.write(preferencesSchema.parse({ settings, session }));
+		await recordStorage.writeRecord(preferencesSchema.parse({ settings, session }));
 	}
 
 	function persistChanges(): () => void {
 		const saveTask = createRetryingTask({ runAttempt: writePreferences, crashReporter });
-		const unsubscribeFromSettings = useSettingsStore.subscribe(saveTask.run);
+		const unsubscribeFromSettings = useSettingsStore.subscribe(saveTask.requestRun);
 		const unsubscribeFromAccount = useAccountStore.subscribe(({ session }, previousState) => {
-			if (session !== previousState.session) saveTask.run();
+			if (session !== previousState.session) saveTask.requestRun();
 		});
 		return () => {
 			unsubscribeFromSettings();

@@ -182,6 +182,19 @@ describe("leaving", () => {
 		expect([...AsyncStorage.values].join()).not.toContain(AUTH_USER.uid);
 		expect(services.files.size).toBe(0);
 	});
+
+	it.each([
+		["erases the page of an account that another device deleted", true, false],
+		["keeps the page of an account whose sign-in was revoked", false, true],
+	])("%s", async (_description, isDeleting, isPageExpected) => {
+		const { server, emitAuthUser } = await installSignedInApp();
+		dispatchEdits([createBioEdit("Coffee")]);
+		server.setUser({ ...server.user, isDeleting });
+
+		await emitAuthUser(null);
+
+		expect([...AsyncStorage.values].join().includes("Coffee")).toBe(isPageExpected);
+	});
 });
 
 describe("device events", () => {

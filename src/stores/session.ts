@@ -7,13 +7,14 @@ import type { Services } from "@/services/services";
 import { type Session, useAccountStore } from "./accountStore";
 import { useConnectionStore } from "./connectionStore";
 import { watchAppState, watchConnection } from "./deviceEvents";
-import { loadPage, unloadPage } from "./pageLoader";
+import { enqueueStorageOperation, loadPage, unloadPage } from "./pageLoader";
 import { watchPlanExpiry } from "./planExpiry";
 import { createPreferences } from "./preferences";
 import { useSettingsStore } from "./settingsStore";
 import { openGuestPage } from "./sync/guestPage";
 import { openOwnerPage } from "./sync/ownerPage";
 import { eraseReplica } from "./sync/replica";
+import { createReplicaStorage } from "./sync/replicaStorage";
 import type { SyncDependencies } from "./sync/syncDependencies";
 
 /** Restores the settings and the session, then keeps the session's page open. Returns a stop function. */
@@ -27,7 +28,9 @@ export function startSession(services: Services): () => void {
 		if (isStopped) return;
 		stopFunctions.push(persistChanges(), watchSession(dependencies));
 		useAccountStore.setState({ session: restoredSession });
-		stopFunctions.push(services.auth.subscribeToAuthUser(handleAuthUser));
+		stopFunctions.push(
+			services.auth.subscribeToAuthUser((authUser) => handleAuthUser(dependencies, authUser)),
+		);
 	});
 
 	return () => {
@@ -55,20 +58,29 @@ export async function signOut({ auth }: Services): Promise<void> {
 /** Signs out and erases the device's copy of the deleted account `uid`. */
 export async function removeDeletedAccount(services: Services, uid: string): Promise<void> {
 	await signOut(services);
-	await unloadPage();
-	await eraseReplica(createSyncDependencies(services), uid);
+	await enqueueStorageOperation(() => eraseReplica(createSyncDependencies(services), uid));
 }
 
 function setSession(session: Session): void {
 	if (!isEqual(session, useAccountStore.getState().session)) useAccountStore.setState({ session });
 }
 
-function handleAuthUser(authUser: AuthUser | null): void {
+function handleAuthUser(dependencies: SyncDependencies, authUser: AuthUser | null): void {
+	const { session } = useAccountStore.getState();
 	if (authUser) {
 		setSession({ status: "signedIn", uid: authUser.uid, email: authUser.email });
-	} else if (useAccountStore.getState().session.status === "signedIn") {
+	} else if (session.status === "signedIn") {
 		setSession({ status: "signedOut" });
+		enqueueStorageOperation(() => eraseReplicaIfDeleting(dependencies, session.uid)).catch(
+			dependencies.crashReporter.reportError,
+		);
 	}
+}
+
+/** Covers a deletion that another device requested, or whose response this one never received. */
+async function eraseReplicaIfDeleting(dependencies: SyncDependencies, uid: string): Promise<void> {
+	const state = await createReplicaStorage(dependencies, uid).readRecord();
+	if (state?.user?.isDeleting) await eraseReplica(dependencies, uid);
 }
 
 function watchSession(dependencies: SyncDependencies): () => void {

@@ -68,11 +68,11 @@ export async function startEmulatorDevice(account: SeededAccount): Promise<Emula
 		});
 	}
 
-	async function close(): Promise<void> {
+	async function closeDevice(): Promise<void> {
 		await page.close();
 		await client.close();
 	}
 
 	await waitForState(({ loadStatus }) => loadStatus === "ready");
-	return { ...client, page, storage, pickImage, waitForState, close };
+	return { ...client, page, storage, pickImage, waitForState, close: closeDevice };
 }

@@ -23,7 +23,7 @@ function createDevice() {
 }
 
 it("reads undefined when nothing is stored", async () => {
-	expect(await createDevice().openRecord().read()).toBeUndefined();
+	expect(await createDevice().openRecord().readRecord()).toBeUndefined();
 });
 
 it("reads back the last write after any insertions and removals", async () => {
@@ -38,10 +38,10 @@ it("reads back the last write after any insertions and removals", async () => {
 			for (const [index, removedCount, insertedCount] of splices) {
 				const items = menu.items.toSpliced(index, removedCount, ...createMenu(insertedCount).items);
 				menu = { ...menu, items };
-				await record.write(menu);
+				await record.writeRecord(menu);
 			}
 
-			expect(await openRecord().read()).toEqual(menu);
+			expect(await openRecord().readRecord()).toEqual(menu);
 		},
 	);
 	await fc.assert(property, { seed: 1, numRuns: 50 });
@@ -49,12 +49,12 @@ it("reads back the last write after any insertions and removals", async () => {
 
 it("rewrites under a tenth of a 2,000-item record for one changed item, also after a restart", async () => {
 	const { openRecord, storage } = createDevice();
-	await openRecord().write(createMenu(2000));
+	await openRecord().writeRecord(createMenu(2000));
 	const recordLength = storage.writtenCharacterCount;
 	const record = openRecord();
-	const menu = await record.read();
+	const menu = await record.readRecord();
 
-	await record.write({ ...menu, items: menu.items.with(1000, { id: -1 }) });
+	await record.writeRecord({ ...menu, items: menu.items.with(1000, { id: -1 }) });
 
 	expect(storage.writtenCharacterCount - recordLength).toBeLessThan(recordLength / 10);
 });
@@ -62,9 +62,9 @@ it("rewrites under a tenth of a 2,000-item record for one changed item, also aft
 it("removes the chunks that a write replaces", async () => {
 	const { openRecord, storage } = createDevice();
 	const record = openRecord();
-	await record.write(createMenu(300));
+	await record.writeRecord(createMenu(300));
 
-	await record.write(createMenu(0));
+	await record.writeRecord(createMenu(0));
 
 	expect([...storage.values.keys()]).toEqual([MANIFEST_KEY]);
 });
@@ -72,12 +72,12 @@ it("removes the chunks that a write replaces", async () => {
 it.each(range(4))("keeps the previous record when a write fails after %i values", async (count) => {
 	const { openRecord, storage } = createDevice();
 	const record = openRecord();
-	await record.write(createMenu(150));
+	await record.writeRecord(createMenu(150));
 	storage.remainingWriteCount = count;
 
-	await expect(record.write(createMenu(300))).rejects.toThrow("The storage is full");
+	await expect(record.writeRecord(createMenu(300))).rejects.toThrow("The storage is full");
 
-	expect(await openRecord().read()).toEqual(createMenu(150));
+	expect(await openRecord().readRecord()).toEqual(createMenu(150));
 });
 
 describe.each([
@@ -91,7 +91,7 @@ describe.each([
 ])("a record with %s", (_description, key, text) => {
 	async function createDamagedDevice() {
 		const device = createDevice();
-		await device.openRecord().write(createMenu(1));
+		await device.openRecord().writeRecord(createMenu(1));
 		device.storage.values.set(key, text);
 		return device;
 	}
@@ -99,7 +99,7 @@ describe.each([
 	it("is reported and read as undefined", async () => {
 		const { openRecord, crashReporter } = await createDamagedDevice();
 
-		expect(await openRecord().read()).toBeUndefined();
+		expect(await openRecord().readRecord()).toBeUndefined();
 		expect(crashReporter.reportError).toHaveBeenCalledTimes(1);
 	});
 
@@ -108,8 +108,8 @@ describe.each([
 		const expectedValues = [...storage.values.values()];
 		const record = openRecord();
 
-		await record.read();
-		await record.write(createMenu(2));
+		await record.readRecord();
+		await record.writeRecord(createMenu(2));
 
 		const backups = [...storage.values].filter(([key]) => key.startsWith("wijha-backup/menu/"));
 		expect(backups.map(([, value]) => value)).toEqual(expectedValues);
@@ -119,7 +119,7 @@ describe.each([
 		const { openRecord, storage } = await createDamagedDevice();
 		storage.remainingWriteCount = 0;
 
-		await expect(openRecord().read()).rejects.toThrow("The storage is full");
+		await expect(openRecord().readRecord()).rejects.toThrow("The storage is full");
 
 		expect(storage.values.get(key)).toBe(text);
 	});
@@ -129,10 +129,10 @@ it("removes a record together with its backups", async () => {
 	const { openRecord, storage } = createDevice();
 	storage.values.set(MANIFEST_KEY, "unreadable");
 	const record = openRecord();
-	await record.read();
-	await record.write(createMenu(1));
+	await record.readRecord();
+	await record.writeRecord(createMenu(1));
 
-	await record.remove();
+	await record.removeRecord();
 
 	expect(storage.values.size).toBe(0);
 });

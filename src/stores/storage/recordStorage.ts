@@ -9,13 +9,13 @@ export interface StorageDependencies {
 	crashReporter: CrashReporter;
 }
 
-/** Call `read` before the first `write`, and never two methods concurrently. */
+/** Call readRecord before the first writeRecord, and never two methods concurrently. */
 export interface RecordStorage<Value> {
 	/** Resolves to undefined when nothing is stored. Unreadable data is reported and moved to backup keys. */
-	read(): Promise<Value | undefined>;
-	write(value: Value): Promise<void>;
+	readRecord(): Promise<Value | undefined>;
+	writeRecord(value: Value): Promise<void>;
 	/** Removes the record and its backups. */
-	remove(): Promise<void>;
+	removeRecord(): Promise<void>;
 }
 
 const manifestSchema = z.object({
@@ -77,7 +77,7 @@ export function createRecordStorage<Value extends Record<string, unknown>>(
 		await storage.multiRemove([...entries.keys()]);
 	}
 
-	async function read(): Promise<Value | undefined> {
+	async function readRecord(): Promise<Value | undefined> {
 		const keys = await listKeys(keyPrefix);
 		if (!keys.includes(manifestKey)) return undefined;
 		const entries = new Map(await storage.multiGet(keys));
@@ -90,7 +90,7 @@ export function createRecordStorage<Value extends Record<string, unknown>>(
 		}
 	}
 
-	async function write(value: Value): Promise<void> {
+	async function writeRecord(value: Value): Promise<void> {
 		const manifest: Manifest = { version: 1, fields: omitBy(value, Array.isArray), chunkIds: {} };
 		const chunkIds = new Map<Chunk, number>();
 		const newEntries: [string, string][] = [];
@@ -125,7 +125,7 @@ export function createRecordStorage<Value extends Record<string, unknown>>(
 		await removeKeys(keys.filter((key) => key !== manifestKey && !usedKeys.has(key)));
 	}
 
-	async function remove(): Promise<void> {
+	async function removeRecord(): Promise<void> {
 		await removeKeys([...(await listKeys(keyPrefix)), ...(await listKeys(backupKeyPrefix))]);
 	}
 
@@ -134,7 +134,7 @@ export function createRecordStorage<Value extends Record<string, unknown>>(
 		if (keys.length > 0) await storage.multiRemove(keys);
 	}
 
-	return { read, write, remove };
+	return { readRecord, writeRecord, removeRecord };
 }
 
 function listArrayFields(record: Record<string, unknown>): [string, unknown[]][] {

@@ -31,7 +31,7 @@ export async function openDraftMigration(
 	replica: Replica,
 	{ onChange, onEnqueue }: { onChange(): void; onEnqueue(): void },
 ): Promise<DraftMigration | undefined> {
-	const guestState = await createReplicaStorage(dependencies, GUEST_OWNER_ID).read();
+	const guestState = await createReplicaStorage(dependencies, GUEST_OWNER_ID).readRecord();
 	if (!guestState) return undefined;
 	const { savedContent: draft, guestDraftVersion } = guestState;
 	const { reportError } = dependencies.crashReporter;

@@ -93,7 +93,7 @@ export async function openOwnerPage(
 		discardGuestDraft: migration?.discardDraft,
 		close: async () => {
 			subscription.stop();
-			engine.stop();
+			engine.stopSync();
 			await migration?.waitUntilIdle();
 			await replica.close();
 		},

@@ -28,7 +28,8 @@ export async function openReplica(
 ): Promise<Replica> {
 	const { createId, getPageLocale, localImages, crashReporter } = dependencies;
 	const replicaStorage = createReplicaStorage(dependencies, ownerId);
-	let state = (await replicaStorage.read()) ?? createReplicaState(createId(), getPageLocale());
+	let state =
+		(await replicaStorage.readRecord()) ?? createReplicaState(createId(), getPageLocale());
 	let storedState = state;
 	let content = computeContent(state);
 	let isClosed = false;
@@ -43,14 +44,14 @@ export async function openReplica(
 		if (isClosed || nextState === state) return;
 		state = trackUnusedImages(state, nextState);
 		content = reuseUnchangedContent(content, computeContent(state));
-		saveTask.run();
+		saveTask.requestRun();
 		onChange();
 	}
 
 	async function writeState(): Promise<void> {
 		while (storedState !== state) {
 			const writtenState = state;
-			await replicaStorage.write(writtenState);
+			await replicaStorage.writeRecord(writtenState);
 			storedState = writtenState;
 		}
 		// A file is deleted only once the stored state no longer refers to it.
@@ -62,11 +63,11 @@ export async function openReplica(
 		getState: () => state,
 		getContent: () => content,
 		updateState,
-		saveState: saveTask.run,
+		saveState: saveTask.requestRun,
 		hasSaveFailed: saveTask.hasFailed,
 		close: async () => {
 			isClosed = true;
-			await saveTask.run();
+			await saveTask.requestRun();
 			saveTask.stop();
 		},
 	};
@@ -75,8 +76,8 @@ export async function openReplica(
 /** Removes the stored replica of ownerId and its local images. The replica must not be open. */
 export async function eraseReplica(dependencies: SyncDependencies, ownerId: string): Promise<void> {
 	const replicaStorage = createReplicaStorage(dependencies, ownerId);
-	const state = await replicaStorage.read();
-	await replicaStorage.remove();
+	const state = await replicaStorage.readRecord();
+	await replicaStorage.removeRecord();
 	if (!state) return;
 	const imageUrls = [...listUsedImageUrls(state), ...state.unusedImageUrls];
 	deleteLocalImages(dependencies.localImages, imageUrls);

@@ -36,18 +36,18 @@ export function createReplicaStorage(
 ): RecordStorage<ReplicaState> {
 	const recordStorage = createRecordStorage(dependencies, `pages/${ownerId}`, storedReplicaSchema);
 	return {
-		read: async () => {
-			const storedReplica = await recordStorage.read();
+		readRecord: async () => {
+			const storedReplica = await recordStorage.readRecord();
 			if (!storedReplica) return undefined;
 			const { page, blocks, menuCategories, menuItems, ...fields } = storedReplica;
 			const savedContent = { page, blocks, menuCategories, menuItems };
 			return { ...fields, savedContent, revision: 0, uploadedImageUrls: {} };
 		},
-		write: (state) =>
-			recordStorage.write({
+		writeRecord: (state) =>
+			recordStorage.writeRecord({
 				...omit(state, ["savedContent", "revision", "uploadedImageUrls"]),
 				...state.savedContent,
 			}),
-		remove: recordStorage.remove,
+		removeRecord: recordStorage.removeRecord,
 	};
 }

@@ -25,7 +25,7 @@ it.each([
 	const error = new TimeoutError();
 	const { task, attemptTimesMs } = createTask(() => Promise.reject(error));
 
-	task.run();
+	task.requestRun();
 	await jest.advanceTimersByTimeAsync(61_000);
 
 	expect(attemptTimesMs).toEqual(expectedTimesMs);
@@ -33,11 +33,11 @@ it.each([
 
 it("merges the runs requested during an attempt into one later attempt", async () => {
 	const { task, attemptTimesMs } = createTask(() => delay(100));
-	task.run();
+	task.requestRun();
 	await jest.advanceTimersByTimeAsync(50);
 
-	task.run();
-	task.run();
+	task.requestRun();
+	task.requestRun();
 	await jest.runAllTimersAsync();
 
 	expect(attemptTimesMs).toEqual([0, 100]);
@@ -45,7 +45,7 @@ it("merges the runs requested during an attempt into one later attempt", async (
 
 it("cancels its retry when stopped", async () => {
 	const { task, attemptTimesMs } = createTask(() => Promise.reject(new TimeoutError()));
-	await task.run();
+	await task.requestRun();
 
 	task.stop();
 	await jest.runAllTimersAsync();
@@ -59,7 +59,7 @@ it.each([
 ])("reports %s", async (_description, error, expectedReportCount) => {
 	const { task, reportError } = createTask(() => Promise.reject(error));
 
-	task.run();
+	task.requestRun();
 	await jest.advanceTimersByTimeAsync(60_000);
 
 	expect(reportError).toHaveBeenCalledTimes(expectedReportCount);

@@ -3,7 +3,7 @@ import { getRequestErrorReason } from "@/services/requestErrors";
 
 interface RetryingTaskOptions {
 	runAttempt(): Promise<void>;
-	/** While this returns false, `run` does nothing. */
+	/** While this returns false, requestRun does nothing. */
 	canRun?(): boolean;
 	onAttemptEnd?(): void;
 	crashReporter: CrashReporter;
@@ -11,7 +11,7 @@ interface RetryingTaskOptions {
 
 interface RetryingTask {
 	/** Starts an attempt now, or after the current one. Resolves when it has ended, even if it failed. */
-	run(): Promise<void>;
+	requestRun(): Promise<void>;
 	/** Whether the last attempt failed. */
 	hasFailed(): boolean;
 	stop(): void;
@@ -33,9 +33,9 @@ export function createRetryingTask({
 	let isStopped = false;
 	let failureCount = 0;
 
-	function run(): Promise<void> {
+	function requestRun(): Promise<void> {
 		isRunRequested = true;
-		// Starting in a microtask merges the calls of one tick, and lets an attempt call `run`.
+		// Starting in a microtask merges the calls of one tick, and lets an attempt call requestRun.
 		currentRun ??= Promise.resolve().then(runRequestedAttempts);
 		return currentRun;
 	}
@@ -60,11 +60,11 @@ export function createRetryingTask({
 		if (isStopped) return;
 		const isUnexpected = getRequestErrorReason(error) === "unknown";
 		if (isUnexpected && failureCount === 1) crashReporter.reportError(error);
-		retryTimer = setTimeout(run, getBackoffDelayMs(failureCount));
+		retryTimer = setTimeout(requestRun, getBackoffDelayMs(failureCount));
 	}
 
 	return {
-		run,
+		requestRun,
 		hasFailed: () => failureCount > 0,
 		stop: () => {
 			isStopped = true;

@@ -75,7 +75,7 @@ export function createServerSubscription(
 			hasLoadFailed = false;
 			clearTimeout(loadTimer);
 			loadTimer = setTimeout(markLoadFailed, REQUEST_TIMEOUT_MS);
-			subscriptionTask.run();
+			subscriptionTask.requestRun();
 		},
 		getLoadStatus: () => {
 			if (replica.getState().hasServerSnapshot) return "ready";

@@ -19,7 +19,7 @@ interface SyncEngine {
 	/** Syncs now. Resolves to whether the queue is empty, after at most REQUEST_TIMEOUT_MS. */
 	flushEdits(): Promise<boolean>;
 	getSyncStatus(): SyncStatus;
-	stop(): void;
+	stopSync(): void;
 }
 
 export function createSyncEngine(
@@ -36,7 +36,7 @@ export function createSyncEngine(
 	const editTask = createRetryingTask({
 		runAttempt: async () => {
 			await sendEdits(context);
-			if (replica.getState().unusedImageUrls.length > 0) imageTask.run();
+			if (replica.getState().unusedImageUrls.length > 0) imageTask.requestRun();
 		},
 		canRun: canSend,
 		onAttemptEnd: onChange,
@@ -46,7 +46,7 @@ export function createSyncEngine(
 	// equal images have one URL, so a concurrent removal could delete what was just uploaded.
 	const imageTask = createRetryingTask({
 		runAttempt: async () => {
-			await uploadImages(context, editTask.run);
+			await uploadImages(context, editTask.requestRun);
 			await removeUnusedImages(context);
 		},
 		canRun: canSend,
@@ -76,11 +76,11 @@ export function createSyncEngine(
 	/** Resolves when every queued edit has had an attempt. */
 	async function startSync(): Promise<void> {
 		cancelDebounce();
-		const imageRun = imageTask.run();
-		await editTask.run();
+		const imageRun = imageTask.requestRun();
+		await editTask.requestRun();
 		if (editTask.hasFailed() || !hasQueuedEdits(replica.getState())) return;
 		await imageRun;
-		await editTask.run();
+		await editTask.requestRun();
 	}
 
 	async function flushEdits(): Promise<boolean> {
@@ -100,12 +100,12 @@ export function createSyncEngine(
 		return hasFailed || !isOnline() ? "offline" : "saving";
 	}
 
-	function stop(): void {
+	function stopSync(): void {
 		isStopped = true;
 		cancelDebounce();
 		editTask.stop();
 		imageTask.stop();
 	}
 
-	return { scheduleSync, startSync, flushEdits, getSyncStatus, stop };
+	return { scheduleSync, startSync, flushEdits, getSyncStatus, stopSync };
 }

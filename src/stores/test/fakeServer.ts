@@ -35,7 +35,7 @@ export function createFakeServer(content: PageContent = createTestContent()) {
 		media: createMemoryMediaStore(),
 		isEditDenied: (_edit: PageEdit) => false,
 		setUser,
-		connect,
+		createConnection,
 	};
 
 	function setUser(user: User): void {
@@ -58,7 +58,7 @@ export function createFakeServer(content: PageContent = createTestContent()) {
 		return revision + 1;
 	}
 
-	function connect(network: Network) {
+	function createConnection(network: Network) {
 		async function sendRequest<Response>(handleRequest: () => Response): Promise<Response> {
 			await delay(LATENCY_MS);
 			if (network.fault === "requestLost") throw createFirebaseError("unavailable");

@@ -31,7 +31,7 @@ export function createTestDevice(server: FakeServer = createFakeServer()) {
 	let currentPage: OpenPage | undefined;
 
 	const dependencies = {
-		...server.connect(network),
+		...server.createConnection(network),
 		...createMemoryImageFiles(),
 		storage: createMemoryStorage(),
 		auth: { signOut: jest.fn() },
