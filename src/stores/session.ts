@@ -7,6 +7,7 @@ import type { Services } from "@/services/services";
 import { type Session, useAccountStore } from "./accountStore";
 import { useConnectionStore } from "./connectionStore";
 import { watchAppState, watchConnection } from "./deviceEvents";
+import { eraseGuestMessages } from "./guestConversation";
 import { enqueueStorageOperation, loadPage, unloadPage } from "./pageLoader";
 import { watchPlanExpiry } from "./planExpiry";
 import { createPreferences } from "./preferences";
@@ -89,6 +90,7 @@ function watchSession(dependencies: SyncDependencies): () => void {
 		if (session === previousState.session) return;
 		if (session.status === "signedIn") {
 			loadPage((onChange) => openOwnerPage(dependencies, session.uid, onChange), crashReporter);
+			eraseGuestMessages(dependencies).catch(crashReporter.reportError);
 		} else if (session.status === "guest") {
 			loadPage((onChange) => openGuestPage(dependencies, onChange), crashReporter);
 		} else {
