@@ -1,3 +1,4 @@
+import { attempt } from "es-toolkit";
 import { parsePhoneNumberFromString } from "libphonenumber-js";
 import { toUnicode } from "punycode.js";
 import type { LinkBlock } from "../page/blockSchema";
@@ -6,6 +7,7 @@ import { LINK_KIND_NAMES, type LinkKind } from "./linkKinds";
 import { isPhoneLinkKind } from "./linkUrl";
 import { MAPS_SEARCH_URL_PREFIX } from "./parseLinkTarget";
 import { findSocialUsername, isSocialLinkKind } from "./socialLinks";
+import { decodeUrlWords } from "./urlEncoding";
 
 /** Formats a stored target as a person writes it. parseLinkTarget turns the result back into `target`. */
 export function formatLinkTarget(kind: LinkKind, target: string): string {
@@ -16,9 +18,15 @@ export function formatLinkTarget(kind: LinkKind, target: string): string {
 	return username ? `@${username}` : formatDisplayUrl(target);
 }
 
-/** Removes `https://` and the slash of an empty path. */
+/** Removes `https://` and the slash of an empty path, and shows non-Latin names in their own script. */
 export function formatDisplayUrl(url: string): string {
-	return url.replace(/^https:\/\//, "").replace(/^([^/]+)\/$/, "$1");
+	return decodeUrlWords(url)
+		.replace(
+			/^(https?:\/\/)([^/:]+)/,
+			(_match, scheme: string, hostname: string) => scheme + formatHostname(hostname),
+		)
+		.replace(/^https:\/\//, "")
+		.replace(/^([^/]+)\/$/, "$1");
 }
 
 /** Returns the label of `link`. With both slots empty it is the host of a website, or the name of any other kind. */
@@ -28,9 +36,15 @@ export function resolveLinkLabel(
 ): ResolvedText {
 	if (hasLocalizedText(label)) return resolveLocalizedText(label, language);
 	if (target !== null && (linkKind === "website" || linkKind === "custom")) {
-		return { text: toUnicode(new URL(target).hostname.replace(/^www\./, "")), language: "en" };
+		return { text: formatHostname(new URL(target).hostname.replace(/^www\./, "")), language: "en" };
 	}
 	return { text: LINK_KIND_NAMES[linkKind][language], language };
+}
+
+function formatHostname(hostname: string): string {
+	// toUnicode throws for a malformed "xn--" label, which not every URL parser refuses.
+	const [, unicodeHostname] = attempt(() => toUnicode(hostname));
+	return unicodeHostname ?? hostname;
 }
 
 function findMapsSearchText(target: string): string | undefined {

@@ -1,4 +1,5 @@
 import type { LinkKind } from "./linkKinds";
+import { encodeUrlText } from "./urlEncoding";
 
 /** Whether a stored `target` has the form that `kind` requires, and so is safe to pass to buildLinkUrl. */
 export function isWellFormedTarget(kind: LinkKind, target: string): boolean {
@@ -20,9 +21,7 @@ export function buildLinkUrl(kind: LinkKind, target: string, whatsappMessage = "
 			return `mailto:${target}`;
 		case "whatsapp": {
 			const chatUrl = `https://wa.me/${target.replace("+", "")}`;
-			return whatsappMessage === ""
-				? chatUrl
-				: `${chatUrl}?text=${encodeURIComponent(whatsappMessage)}`;
+			return whatsappMessage === "" ? chatUrl : `${chatUrl}?text=${encodeUrlText(whatsappMessage)}`;
 		}
 		default:
 			return target;

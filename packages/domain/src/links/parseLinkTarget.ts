@@ -4,16 +4,18 @@ import type { Result } from "../result";
 import { cleanInput, normalizeDigits } from "../text";
 import {
 	isWhatsAppUrl,
-	parseEmailAddress,
+	parseEmailTarget,
 	parsePhoneTarget,
 	parseWhatsAppTarget,
 } from "./contactLinks";
 import type { LinkError, LinkKind } from "./linkKinds";
 import { findSocialLinkKind, parseSocialTarget } from "./socialLinks";
+import { encodeUrlText } from "./urlEncoding";
 import { matchesDomain, parseWebUrl } from "./webUrl";
 
 export const MAPS_SEARCH_URL_PREFIX = "https://www.google.com/maps/search/?api=1&query=";
 const MAPS_DOMAINS = ["maps.app.goo.gl", "maps.google.com", "maps.apple.com", "waze.com", "g.page"];
+const PHONE_NUMBER_PATTERN = /^(?:tel:)?\+?[\d\s().\u2010-\u2015-]{7,24}\+?$/i;
 const GOOGLE_MAPS_PATTERN = /^(?:www\.)?(?:google\.[a-z.]{2,6}|goo\.gl)\/maps/;
 
 /** Parses what the owner typed into a stored target: an E.164 number, an email address or an http(s) URL. */
@@ -34,9 +36,10 @@ export function parseLinkTarget(
 
 /** Returns the kind of a pasted URL, phone number or email address. */
 export function detectLinkKind(input: string): LinkKind | undefined {
+	if (input.length > MAX_LENGTHS.url) return undefined;
 	const text = normalizeDigits(cleanInput(input));
-	if (parseEmailAddress(text).ok) return "email";
-	if (/^(?:tel:)?\+?[\d\s().-]{7,24}$/i.test(text)) return "phone";
+	if (parseEmailTarget(text).ok) return "email";
+	if (PHONE_NUMBER_PATTERN.test(text)) return "phone";
 
 	const url = parseWebUrl(text);
 	if (!url.ok) return undefined;
@@ -59,7 +62,7 @@ function parseTargetText(
 		case "whatsapp":
 			return parseWhatsAppTarget(text, countryCode);
 		case "email":
-			return parseEmailAddress(text);
+			return parseEmailTarget(text);
 		case "maps":
 			return parseMapsTarget(text);
 		default:
@@ -74,12 +77,10 @@ function parseWebTarget(text: string): Result<string, LinkError> {
 
 /** Accepts a URL, the "name, then URL" text that map apps share, or a street address to search for. */
 function parseMapsTarget(text: string): Result<string, LinkError> {
-	const embeddedUrl = /https?:\/\/\S+/i.exec(text)?.[0];
-	if (embeddedUrl) return parseWebTarget(embeddedUrl);
 	const target = parseWebTarget(text);
-	return target.ok
+	return target.ok || /https?:\/\//i.test(text)
 		? target
-		: { ok: true, value: MAPS_SEARCH_URL_PREFIX + encodeURIComponent(text) };
+		: { ok: true, value: MAPS_SEARCH_URL_PREFIX + encodeUrlText(text) };
 }
 
 function isMapsUrl(url: URL): boolean {

@@ -1,5 +1,7 @@
 import type { Result } from "../result";
+import { normalizeDigits } from "../text";
 import type { LinkError, LinkKind } from "./linkKinds";
+import { decodeUrlWords } from "./urlEncoding";
 import { matchesDomain, parseWebUrl } from "./webUrl";
 
 interface SocialNetwork {
@@ -25,7 +27,7 @@ const SOCIAL_LINK_KINDS = [
 ] as const;
 type SocialLinkKind = (typeof SOCIAL_LINK_KINDS)[number];
 
-const ROOT_SEGMENT_PATTERN = /^\/([^/]+)\/?$/;
+const ROOT_SEGMENT_PATTERN = /^\/@?([^/@]+)\/?$/;
 const AT_SEGMENT_PATTERN = /^\/@([^/]+)\/?$/;
 
 const SOCIAL_NETWORKS: Record<SocialLinkKind, SocialNetwork> = {
@@ -33,9 +35,9 @@ const SOCIAL_NETWORKS: Record<SocialLinkKind, SocialNetwork> = {
 		domains: ["instagram.com"],
 		shortLinkDomains: ["instagr.am", "ig.me"],
 		profileUrlPrefix: "https://www.instagram.com/",
-		profilePathPattern: ROOT_SEGMENT_PATTERN,
-		usernamePattern: /^[\w.]{1,30}$/,
-		trackingParameters: ["igsh", "igshid"],
+		profilePathPattern: /^\/@?([^/@]+)(?:\/profilecard)?\/?$/,
+		usernamePattern: /^\w[\w.]{0,29}$/,
+		trackingParameters: ["igsh", "igshid", "hl"],
 	},
 	tiktok: {
 		domains: ["tiktok.com"],
@@ -43,7 +45,7 @@ const SOCIAL_NETWORKS: Record<SocialLinkKind, SocialNetwork> = {
 		profileUrlPrefix: "https://www.tiktok.com/@",
 		profilePathPattern: AT_SEGMENT_PATTERN,
 		usernamePattern: /^[\w.]{2,24}$/,
-		trackingParameters: ["_t", "_r", "u_code"],
+		trackingParameters: ["_t", "_r", "u_code", "lang", "is_from_webapp", "sender_device"],
 	},
 	x: {
 		domains: ["x.com", "twitter.com"],
@@ -82,7 +84,7 @@ const SOCIAL_NETWORKS: Record<SocialLinkKind, SocialNetwork> = {
 		shortLinkDomains: ["fb.me", "fb.watch", "m.me"],
 		profileUrlPrefix: "https://www.facebook.com/",
 		profilePathPattern: ROOT_SEGMENT_PATTERN,
-		usernamePattern: /^[a-z\d.]{5,50}$/i,
+		usernamePattern: /^[a-z\d][a-z\d.-]{4,74}$/i,
 		trackingParameters: ["mibextid", "sfnsn"],
 	},
 	linkedin: {
@@ -115,10 +117,10 @@ export function parseSocialTarget(kind: SocialLinkKind, text: string): Result<st
 			? { ok: false, error: "invalidUsername" }
 			: { ok: true, value: normalizeSocialUrl(network, url.value) };
 	}
-	if (/[/:]/.test(text)) return url.ok ? { ok: false, error: "wrongSite" } : url;
+	if (/[/:]|^www\./i.test(text)) return url.ok ? { ok: false, error: "wrongSite" } : url;
 
 	// In a right-to-left field people type the "@" last, so that it appears on the left.
-	const username = text.replace(/^@|@$/g, "");
+	const username = normalizeDigits(text).replace(/^[@＠]\s?|\s?@$/g, "");
 	return network.usernamePattern.test(username)
 		? { ok: true, value: network.profileUrlPrefix + encodeURIComponent(username) }
 		: { ok: false, error: "invalidUsername" };
@@ -127,8 +129,9 @@ export function parseSocialTarget(kind: SocialLinkKind, text: string): Result<st
 /** Returns the username in `target`, or undefined when it is a post, a video or a short link. */
 export function findSocialUsername(kind: SocialLinkKind, target: string): string | undefined {
 	const { profileUrlPrefix, usernamePattern } = SOCIAL_NETWORKS[kind];
-	const username = target.slice(profileUrlPrefix.length);
-	return target.startsWith(profileUrlPrefix) && usernamePattern.test(username)
+	const username = normalizeDigits(decodeUrlWords(target.slice(profileUrlPrefix.length)));
+	return usernamePattern.test(username) &&
+		target === profileUrlPrefix + encodeURIComponent(username)
 		? username
 		: undefined;
 }
