@@ -6,6 +6,11 @@ import { getTestServer } from "@google-cloud/functions-framework/testing";
 import type { HttpsFunction } from "firebase-functions/https";
 import { HOST } from "../environment";
 
+export interface FunctionServer {
+	server: Server;
+	url: string;
+}
+
 /**
  * Serves httpFunction on HOST with functions-framework, its production host. Port 0 selects a free port.
  * The framework's command line has no option for the host and would listen on every interface.
@@ -13,7 +18,7 @@ import { HOST } from "../environment";
 export async function startFunctionServer(
 	httpFunction: HttpsFunction | HttpFunction,
 	port: number,
-): Promise<{ server: Server; url: string }> {
+): Promise<FunctionServer> {
 	// The two libraries' request types differ only in whether rawBody is optional.
 	registerFunction("function", httpFunction as HttpFunction);
 	const server = getTestServer("function").listen(port, HOST);

@@ -6,6 +6,7 @@ import { DALLAH_CONTENT } from "./pages/dallah";
 import { JOURI_CONTENT } from "./pages/jouri";
 import { NIGHTFRAMES_CONTENT } from "./pages/nightframes";
 import type { SeedContent } from "./pages/seedContent";
+import { seedStatistics } from "./seedStatistics";
 import { uploadPictures } from "./uploadPictures";
 
 interface SeedAccount {
@@ -36,4 +37,6 @@ async function seedAccount(dependencies: Dependencies, account: SeedAccount): Pr
 	const { uid } = await createAccount(dependencies, account);
 	const content = await uploadPictures(dependencies, uid, account.seedContent);
 	await writePageContent(dependencies.firestore, uid, content);
+	// The Free page has no statistics, so that it shows the empty state.
+	if (account.plan !== "free") await seedStatistics(dependencies, uid, content);
 }

@@ -51,12 +51,10 @@ export async function encodeImageVariants(
 }
 
 function encodeFullImage(image: Sharp): Promise<Buffer> {
-	const resizedImage = image
-		.clone()
-		.resize(MAX_STORED_IMAGE_SIDE_PX, MAX_STORED_IMAGE_SIDE_PX, {
-			fit: "inside",
-			withoutEnlargement: true,
-		});
+	const resizedImage = image.clone().resize(MAX_STORED_IMAGE_SIDE_PX, MAX_STORED_IMAGE_SIDE_PX, {
+		fit: "inside",
+		withoutEnlargement: true,
+	});
 	return encodeWithinBudget(
 		(quality) => resizedImage.jpeg({ quality, progressive: true }).toBuffer(),
 		MAX_STORED_IMAGE_BYTES,

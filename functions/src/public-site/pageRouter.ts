@@ -30,10 +30,10 @@ export function createPageRouter(
 
 	router.get(
 		"/:handle",
-		createPageHandler(publishedPages, async (request, response, variant) => {
-			const { handle } = variant.page;
+		createPageHandler(publishedPages, async ({ page, language, request, response }) => {
+			const { handle } = page;
 			if (request.params.handle.toLowerCase() === handle) {
-				sendEncodedDocument(request, response, await loadPageDocument(variant));
+				sendEncodedDocument(request, response, await loadPageDocument({ page, language }));
 				return;
 			}
 			// The owner can return to a former handle, and a cached redirect would then loop.
@@ -45,23 +45,21 @@ export function createPageRouter(
 
 	router.get(
 		`/:handle/${CONTACT_CARD_FILE_NAME}`,
-		createPageHandler(
-			publishedPages,
-			(_request, response, { page: { content, handle }, language }) => {
-				const card = renderContactCard(content, {
-					language,
-					now: getCurrentTime(),
-					address: { publicBaseUrl, handle },
-				});
-				response.attachment(`${handle}.vcf`).type("text/vcard").set(PAGE_FILE_HEADERS).send(card);
-			},
-		),
+		createPageHandler(publishedPages, ({ page: { content, handle }, language, response, next }) => {
+			if (!content.page.showContactCard) return next();
+			const card = renderContactCard(content, {
+				language,
+				now: getCurrentTime(),
+				address: { publicBaseUrl, handle },
+			});
+			response.attachment(`${handle}.vcf`).type("text/vcard").set(PAGE_FILE_HEADERS).send(card);
+		}),
 	);
 
 	router.get(
 		`/:handle/${PREVIEW_IMAGE_FILE_NAME}`,
-		createPageHandler(publishedPages, async (_request, response, variant) => {
-			const image = await loadPreviewImage(variant);
+		createPageHandler(publishedPages, async ({ page, language, response }) => {
+			const image = await loadPreviewImage({ page, language });
 			response.type("jpeg").set(PAGE_FILE_HEADERS).send(image);
 		}),
 	);

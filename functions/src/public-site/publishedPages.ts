@@ -1,14 +1,10 @@
 import {
 	applyPlanLimits,
-	type ContentCollection,
-	type ContentDocuments,
 	getEffectivePlan,
-	MAX_DOCUMENT_COUNTS,
 	type PageContent,
 	type PageFields,
 	type Plan,
 	pageFieldsSchema,
-	parseContentDocuments,
 	parseHandle,
 	resolveTimeZone,
 	userSchema,
@@ -18,6 +14,7 @@ import type { Firestore } from "firebase-admin/firestore";
 import { warn } from "firebase-functions/logger";
 import { LRUCache } from "lru-cache";
 import type { Dependencies } from "../dependencies";
+import { readPageContent } from "../lib/pageContent";
 import { getHandleRef, getPageRef, getUserRef } from "../lib/references";
 
 const LOOKUP_TTL_MS = 1000;
@@ -113,28 +110,6 @@ async function readPublishedPage(
 	firestore: Firestore,
 	{ fields, ...page }: PageRecord,
 ): Promise<PublishedPage> {
-	const [blocks, menuCategories, menuItems] = await Promise.all([
-		readCollection(firestore, page.id, "blocks"),
-		readCollection(firestore, page.id, "menuCategories"),
-		readCollection(firestore, page.id, "menuItems"),
-	]);
-	return {
-		...page,
-		content: applyPlanLimits({ page: fields, blocks, menuCategories, menuItems }, page.plan),
-	};
-}
-
-async function readCollection<Collection extends ContentCollection>(
-	firestore: Firestore,
-	pageId: string,
-	collection: Collection,
-): Promise<ContentDocuments[Collection][]> {
-	const { docs } = await getPageRef(firestore, pageId)
-		.collection(collection)
-		.limit(MAX_DOCUMENT_COUNTS[collection])
-		.get();
-	return parseContentDocuments(
-		collection,
-		docs.map((snapshot) => snapshot.data()),
-	);
+	const content = await readPageContent(firestore, page.id, fields);
+	return { ...page, content: applyPlanLimits(content, page.plan) };
 }

@@ -37,7 +37,7 @@ export function createReportRouter(
 
 	router.get(
 		"/:handle",
-		createPageHandler(publishedPages, (_request, response, { page, language }) => {
+		createPageHandler(publishedPages, ({ page, language, response }) => {
 			sendUncachedDocument(
 				response,
 				200,
@@ -48,7 +48,7 @@ export function createReportRouter(
 
 	router.post(
 		"/:handle",
-		createPageHandler(publishedPages, async (request, response, { page, language }) => {
+		createPageHandler(publishedPages, async ({ page, language, request, response }) => {
 			const { reason, details } = reportFormSchema.parse(request.body);
 			const clientAddress = getClientAddress(request, trustedProxyCount);
 			const result = await submitReport(dependencies, page, { reason, details, clientAddress });
@@ -70,7 +70,7 @@ export function createReportRouter(
 
 	router.get(
 		"/:handle/sent",
-		createPageHandler(publishedPages, (_request, response, { page, language }) => {
+		createPageHandler(publishedPages, ({ page, language, response }) => {
 			sendUncachedDocument(
 				response,
 				200,

@@ -26,7 +26,8 @@ export const BLOCK_ICONS: Record<BlockIconName, string> = {
 	whatsapp: renderBrandIcon(faWhatsapp),
 	instagram: renderBrandIcon(faInstagram),
 	tiktok: renderBrandIcon(faTiktok),
-	snapchat: renderBrandIcon(faSnapchat),
+	// Without its second subpath the ghost is solid, and as heavy as the other marks.
+	snapchat: renderBrandIcon(faSnapchat).replace(/zm[^"]+/, "z"),
 	phone: renderStrokeIcon(phone),
 	maps: renderStrokeIcon(mapPin),
 	email: renderStrokeIcon(mail),

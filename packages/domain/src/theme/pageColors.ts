@@ -37,7 +37,8 @@ export function derivePageColors({
 		const layerColor = mixColors(bgColor, color, ratio);
 		return isReadable(maxContrastColor, layerColor) ? layerColor : bgColor;
 	};
-	const backgroundTint = mixLayer(accentColor, 0.22);
+	// A grey accent only darkens or lightens the background, so it gets a weaker tint.
+	const backgroundTint = mixLayer(accentColor, colord(accentColor).toHsl().s < 10 ? 0.1 : 0.22);
 	const surface = mixLayer(WHITE, isDark ? 0.08 : 0.65);
 	const layerColors = [bgColor, backgroundTint, surface] as const;
 	const textPrimary = ensureContrast(

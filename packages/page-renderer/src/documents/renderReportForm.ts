@@ -33,8 +33,8 @@ export type ReportError = keyof typeof ERROR_MESSAGES;
 const STRINGS = {
 	title: { en: "Report this page", ar: "الإبلاغ عن الصفحة" },
 	introduction: {
-		en: "Reports are anonymous. You are reporting",
-		ar: "البلاغ لا يكشف هويتك. أنت تبلغ عن",
+		en: "Send an anonymous report about",
+		ar: "أرسل بلاغًا لا يكشف هويتك عن",
 	},
 	reason: { en: "What’s wrong?", ar: "ما المشكلة؟" },
 	details: { en: "Details (optional)", ar: "التفاصيل (اختياري)" },

@@ -13,7 +13,7 @@ import { PAGE_STRINGS } from "./pageStrings";
 import type { RenderContext } from "./renderContext";
 import { renderMenu } from "./renderMenu";
 import { renderLocalizedText, renderText } from "./renderText";
-import type { VisibleBlock, VisibleLink } from "./visibleContent";
+import { arrangeBlocks, type VisibleBlock, type VisibleLink } from "./visibleContent";
 
 /**
  * Renders the icon row, the buttons and the menu. The menu is always last, so that a long one
@@ -25,21 +25,14 @@ export function renderBlocks(
 	blocks: readonly VisibleBlock[],
 ): Html {
 	if (blocks.length === 0 && !page.showContactCard) {
-		return html`<p class="empty">${renderIcon("custom")}${renderLocalizedText(context, PAGE_STRINGS.emptyPage, "regular")}</p>`;
+		return html`<p class="card empty">${renderIcon("custom")}${renderLocalizedText(context, PAGE_STRINGS.emptyPage, "regular")}</p>`;
 	}
-	const iconLinks = blocks.filter((block) => block.type === "link").filter(isIconLink);
-	const listedBlocks = blocks.filter((block) => !isIconLink(block));
-	const menu = blocks.find((block) => block.type === "menu");
-	const blocksBeforeMenu = listedBlocks.at(-1) === menu ? listedBlocks.slice(0, -1) : listedBlocks;
+	const { iconLinks, blocksBeforeMenu, menu } = arrangeBlocks(blocks);
 	return html`
 		${iconLinks.length > 0 && html`<div class="icons">${iconLinks.map((link) => renderIconLink(link, context.language))}</div>`}
 		${blocksBeforeMenu.map((block) => renderBlock(context, block))}
 		${page.showContactCard && renderContactButton(context)}
 		${menu && renderMenu(context, menu)}`;
-}
-
-function isIconLink(block: VisibleBlock): boolean {
-	return block.type === "link" && block.displayStyle === "icon";
 }
 
 function renderBlock(context: RenderContext, block: VisibleBlock): Html {
@@ -91,6 +84,8 @@ function renderLinkAttributes(
 	{ id, linkKind, target, whatsappMessage }: VisibleLink,
 	language: Language,
 ): Html {
-	const url = buildLinkUrl(linkKind, target, resolveLocalizedText(whatsappMessage, language).text);
+	// A length limit can cut an emoji in half, and URL encoding throws on the lone surrogate.
+	const message = resolveLocalizedText(whatsappMessage, language).text.replace(/\p{Cs}/gu, "");
+	const url = buildLinkUrl(linkKind, target, message);
 	return html`href="${url}" rel="nofollow ugc" data-block="${id}"`;
 }

@@ -22,7 +22,7 @@ export function renderContactCard(
 	const lines = new Set([
 		"BEGIN:VCARD",
 		"VERSION:3.0",
-		`N:;${name};;;`,
+		`N:;${name.replaceAll(";", "\\;")};;;`,
 		`FN:${name}`,
 		...(bio === "" ? [] : [`NOTE:${escapeText(bio)}`]),
 		`URL:${buildPageUrl(address.publicBaseUrl, address.handle)}`,
@@ -44,9 +44,10 @@ function formatLinkProperty({ linkKind, target }: VisibleLink): string {
 	}
 }
 
+/** A semicolon separates only the parts of N, and some parsers keep its backslash elsewhere. */
 function escapeText(text: string): string {
 	return text
-		.replace(/[\\,;]/g, "\\$&")
+		.replace(/[\\,]/g, "\\$&")
 		.replace(/\r\n?|\n/g, "\\n")
 		.replace(/\p{Cc}/gu, " ");
 }

@@ -27,15 +27,23 @@ export function renderText(
 ): Html {
 	const { text } = resolvedText;
 	const language = detectTextLanguage(resolvedText);
+	recordCharacters(context, { text, language }, weight);
+	const content = language === "ar" ? isolateLeftToRightRuns(text) : html`${text}`;
+	return language === context.language
+		? content
+		: html`<bdi lang="${language}" dir="${getTextDirection(language)}">${content}</bdi>`;
+}
+
+export function recordCharacters(
+	context: RenderContext,
+	{ text, language }: ResolvedText,
+	weight: PageFontWeight,
+): void {
 	for (const character of text) {
 		// Arabic fonts include Latin glyphs; Latin fonts fall back to the Arabic font.
 		const fontLanguage = ARABIC_CHARACTER_PATTERN.test(character) ? "ar" : language;
 		context.usedCharacters[fontLanguage][weight].add(character);
 	}
-	const content = language === "ar" ? isolateLeftToRightRuns(text) : html`${text}`;
-	return language === context.language
-		? content
-		: html`<bdi lang="${language}" dir="${getTextDirection(language)}">${content}</bdi>`;
 }
 
 /** Renders the slot of the page's language, or the other slot when that one is empty. */
@@ -57,7 +65,7 @@ export function renderFormattedText(
 }
 
 /** Text written entirely in the other script takes that script's language, whichever slot holds it. */
-function detectTextLanguage({ text, language }: ResolvedText): Language {
+export function detectTextLanguage({ text, language }: ResolvedText): Language {
 	const hasArabic = ARABIC_CHARACTER_PATTERN.test(text);
 	const hasLatin = /[a-z]/i.test(text);
 	if (hasArabic === hasLatin) return language;

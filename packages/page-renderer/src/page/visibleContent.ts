@@ -31,6 +31,21 @@ export function listVisibleBlocks(content: PageContent, now: Date): VisibleBlock
 	});
 }
 
+interface BlockLayout {
+	iconLinks: VisibleLink[];
+	blocksBeforeMenu: VisibleBlock[];
+	menu: VisibleMenu | undefined;
+}
+
+/** Splits `blocks` into the icon row, the buttons and headings, and the menu. A menu block that is not last also stays among the buttons. */
+export function arrangeBlocks(blocks: readonly VisibleBlock[]): BlockLayout {
+	const iconLinks = blocks.filter((block) => block.type === "link").filter(isIconLink);
+	const listedBlocks = blocks.filter((block) => !isIconLink(block));
+	const menu = blocks.find((block) => block.type === "menu");
+	const blocksBeforeMenu = listedBlocks.at(-1) === menu ? listedBlocks.slice(0, -1) : listedBlocks;
+	return { iconLinks, blocksBeforeMenu, menu };
+}
+
 /** Returns the display name. With both slots empty it is the handle, or a generic title in a preview. */
 export function resolvePageName(
 	{ displayName }: PageFields,
@@ -47,6 +62,10 @@ export function resolvePageName(
 export function getNameInitial(name: string): string {
 	const [firstCharacter = ""] = /[\p{L}\p{N}]/u.exec(name.replace(/^ال(?=\p{L})/u, "")) ?? name;
 	return firstCharacter.toUpperCase();
+}
+
+function isIconLink(block: VisibleBlock): boolean {
+	return block.type === "link" && block.displayStyle === "icon";
 }
 
 function isLinkVisible(link: LinkBlock, now: Date): link is VisibleLink {

@@ -16,7 +16,7 @@ export const BASE_STYLES = `
 		min-height: 100svh;
 		padding: 0 20px;
 		background:
-			radial-gradient(max(130%, 900px) 340px at top, var(--tint), var(--background)) no-repeat;
+			radial-gradient(max(70vw, 520px) 340px at top, var(--tint), var(--background)) no-repeat;
 	}
 	header, main { width: 100%; max-width: 540px; }
 	a, button { color: inherit; font: inherit; text-decoration: none; }
@@ -46,7 +46,7 @@ export const BASE_STYLES = `
 		color: var(--text-secondary);
 		font-size: .8rem;
 	}
-	footer a { display: flex; align-items: center; min-width: 44px; min-height: 44px; }
+	footer a { display: flex; align-items: center; justify-content: end; min-width: 44px; min-height: 44px; }
 	footer a + a::before {
 		content: "";
 		width: 3px;

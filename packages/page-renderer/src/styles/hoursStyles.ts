@@ -24,5 +24,5 @@ export const HOURS_STYLES = `
 		border-end-end-radius: calc(var(--card-radius) * .65);
 		text-align: end;
 	}
-	.hours [aria-current] > * { background: var(--tint); }
+	.hours [aria-current] > * { background: var(--tint); box-shadow: 0 0 0 .5px var(--tint); }
 `;

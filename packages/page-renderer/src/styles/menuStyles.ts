@@ -14,7 +14,7 @@ export const MENU_STYLES = `
 		scrollbar-width: none;
 	}
 	nav.stuck { background: var(--background); box-shadow: 0 1px var(--border); }
-	nav .chip { flex: none; max-width: 75%; }
+	nav .chip { flex: none; max-width: 75%; padding: 0 14px; }
 	nav span { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; line-height: 2.4; }
 	nav [aria-current=true] {
 		border-color: var(--text-accent);
@@ -27,21 +27,21 @@ export const MENU_STYLES = `
 	.item { display: flex; gap: 14px; margin-top: 11px; padding: 14px 16px; }
 	.item > div { display: flex; flex: 1; flex-direction: column; gap: 3px; min-width: 0; }
 	.item p, .facts { color: var(--text-secondary); font-size: .875rem; }
-	.item p { white-space: pre-line; }
+	.item p { white-space: pre-line; text-wrap: pretty; }
 	.facts {
 		display: flex;
 		flex-wrap: wrap;
 		align-items: baseline;
-		gap: 2px 12px;
+		gap: 3px 12px;
 		margin-top: auto;
 		padding-top: 4px;
 	}
 	.facts:empty { display: none; }
 	.facts b { color: var(--text-accent); font-size: .95rem; }
 	.facts > span { font-size: .8rem; }
-	.option { display: flex; align-items: baseline; gap: 8px; width: 100%; }
+	.option { display: flex; flex-wrap: wrap; align-items: baseline; gap: 0 8px; width: 100%; }
 	.option::after { content: ""; flex: 1; border-bottom: 2px dotted var(--border); }
-	.option b { flex: none; order: 1; max-width: 65%; }
+	.option b { order: 1; }
 	.photo { align-self: start; cursor: zoom-in; }
 	.photo img {
 		display: block;

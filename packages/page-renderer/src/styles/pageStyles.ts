@@ -1,6 +1,7 @@
 export const PAGE_STYLES = `
 	header { position: relative; padding: 48px 0 8px; text-align: center; }
 	.toolbar { position: absolute; top: 16px; width: 100%; }
+	.toolbar [lang] { font-family: inherit; }
 	.avatar {
 		display: grid;
 		place-content: center;
@@ -16,7 +17,8 @@ export const PAGE_STYLES = `
 		font-weight: 700;
 		object-fit: cover;
 	}
-	h1 { font-size: 1.75rem; }
+	h1 { font-size: 1.75rem; text-wrap: balance; }
+	h1.long { font-size: 1.375rem; }
 	h1:lang(en) { line-height: 1.25; }
 	.bio {
 		max-width: 26rem;
@@ -30,13 +32,14 @@ export const PAGE_STYLES = `
 	h2 { margin-top: 26px; font-size: 1.125rem; }
 	.button {
 		gap: 13px;
-		min-height: 58px;
 		margin-top: 11px;
-		padding: 10px 20px;
+		padding: 17px 20px;
 		border-radius: var(--button-radius);
 		font-weight: 700;
 	}
 	.button span { flex: 1; }
+	.button span, .toolbar bdi, .avatar span { text-box: trim-both cap alphabetic; }
+	.button span:lang(ar), .toolbar :lang(ar), .avatar :lang(ar):not(:has(bdi)) { text-box-edge: ex alphabetic; }
 	.button svg { color: var(--text-accent); }
 	.button::after {
 		content: "";
@@ -63,6 +66,7 @@ export const PAGE_STYLES = `
 		transform: translateX(-50%);
 	}
 	@media (scripting: none) { #share { display: none; } }
+	@media (max-width: 374px) { header { padding-top: 68px; } }
 	@media (min-width: 700px) { header { margin-top: 24px; } }
 `;
 
@@ -73,10 +77,9 @@ export const EMPTY_PAGE_STYLES = `
 		gap: 10px;
 		margin-top: 20px;
 		padding: 32px 20px;
-		border: 1.5px dashed var(--border);
-		border-radius: var(--card-radius);
 		color: var(--text-secondary);
 		text-align: center;
 		text-wrap: balance;
 	}
+	.empty svg { box-sizing: content-box; padding: 13px; border-radius: 50%; background: var(--tint); color: var(--text-accent); }
 `;

@@ -11,6 +11,13 @@ const MAX_CARD_RADIUS_PX = 18;
 export const FONT_WEIGHTS: readonly PageFontWeight[] = ["regular", "bold"];
 const CSS_FONT_WEIGHTS: Record<PageFontWeight, number> = { regular: 400, bold: 700 };
 
+/** Evens out the fonts that draw smaller than the rest of the catalogue, or above the middle of the line. */
+const FONT_METRIC_DESCRIPTORS: Partial<Record<FontId, string>> = {
+	tajawal: "size-adjust: 108%; ascent-override: 78%; descent-override: 26%;",
+	"el-messiri": "size-adjust: 106%;",
+	"reem-kufi": "size-adjust: 120%;",
+};
+
 export interface FontSource {
 	fontId: FontId;
 	weight: PageFontWeight;
@@ -54,11 +61,12 @@ export function buildFontStyles(
 			@font-face {
 				font-family: ${fontId};
 				font-weight: ${CSS_FONT_WEIGHTS[weight]};
+				${FONT_METRIC_DESCRIPTORS[fontId] ?? ""}
 				src: url("${url}");
 			}`,
 	);
 	return `
 		[lang=en] { font-family: ${fontEn}, ${fontAr}, system-ui, sans-serif; line-height: 1.45; }
-		[lang=ar] { font-family: ${fontAr}, system-ui, sans-serif; line-height: 1.6; }
+		[lang=ar] { font-family: ${fontAr}, system-ui, sans-serif; line-height: 1.6; word-spacing: .05em; }
 		${fontFaces.join("")}`;
 }

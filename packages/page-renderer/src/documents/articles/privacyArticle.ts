@@ -17,8 +17,8 @@ export const PRIVACY_ARTICLE: Article = {
 		{
 			heading: { en: "If you visit a page", ar: "إذا كنت زائرًا" },
 			text: {
-				en: "We count views and taps, with the time, the language and the site or QR code you came from. These records hold no IP address or device details, and nothing links one to another. Pages set no cookies. Your browser keeps a random number for each page and reuses it for 30 minutes, so that a reload isn’t counted twice.",
-				ar: "نحصي المشاهدات والنقرات مع وقتها ولغتها والموقع أو رمز QR الذي جئت منه. لا تتضمن هذه السجلات عنوان IP ولا بيانات جهازك، ولا شيء يربط بينها. لا تستخدم الصفحات ملفات تعريف الارتباط. يحفظ متصفحك رقمًا عشوائيًا لكل صفحة ويعيد استخدامه 30 دقيقة حتى لا تُحسب الزيارة مرتين.",
+				en: "We count views and taps, with the time, the language and the site or QR code you came from. These records hold no IP address or device details, and nothing links one to another. After 30 days only daily totals remain. Pages set no cookies. Your browser keeps a random number for each page and reuses it for 30 minutes, so that a reload isn’t counted twice.",
+				ar: "نحصي المشاهدات والنقرات مع وقتها ولغتها والموقع أو رمز QR الذي جئت منه. لا تتضمن هذه السجلات عنوان IP ولا بيانات جهازك، ولا شيء يربط بينها. وبعد 30 يومًا لا يبقى منها إلا المجاميع اليومية. لا تستخدم الصفحات ملفات تعريف الارتباط. يحفظ متصفحك رقمًا عشوائيًا لكل صفحة ويعيد استخدامه 30 دقيقة حتى لا تُحسب الزيارة مرتين.",
 			},
 		},
 		{
