@@ -36,7 +36,7 @@ export const CURRENCIES: readonly string[] = [
 /** Names and abbreviations that people write beside an amount, with the currencies that each can mean. */
 const CURRENCY_ALIASES: readonly { names: readonly string[]; currencies: readonly string[] }[] = [
 	{
-		names: ["ريال", "ريالا", "ريالاً", "ريالات", "﷼", "riyal", "riyals", "rial", "rials"],
+		names: ["ريال", "ريالا", "ريالاً", "ريالات", "ر", "﷼", "riyal", "riyals", "rial", "rials"],
 		currencies: ["SAR", "QAR", "OMR", "YER"],
 	},
 	{
@@ -44,18 +44,25 @@ const CURRENCY_ALIASES: readonly { names: readonly string[]; currencies: readonl
 		currencies: ["KWD", "BHD", "JOD", "IQD", "LYD", "TND", "DZD"],
 	},
 	{ names: ["درهم", "دراهم", "dirham", "dirhams", "dh", "dhs"], currencies: ["AED", "MAD"] },
-	{ names: ["جنيه", "جنيها", "جنيهات", "ج", "pound", "pounds"], currencies: ["EGP", "SDG", "GBP"] },
-	{ names: ["ليرة", "lira"], currencies: ["LBP", "SYP", "TRY"] },
+	{
+		names: ["جنيه", "جنية", "جنيها", "جنيهات", "ج", "pound", "pounds"],
+		currencies: ["EGP", "SDG", "GBP"],
+	},
+	{ names: ["ليرة", "ليره", "lira"], currencies: ["LBP", "SYP", "TRY"] },
 	{ names: ["$", "دولار", "dollar", "dollars"], currencies: ["USD", "CAD", "AUD", "NZD", "SGD"] },
 	{ names: ["€", "يورو", "euro", "euros"], currencies: ["EUR"] },
 	{ names: ["£"], currencies: ["GBP", "EGP"] },
 	{ names: ["sr", "\u20c1", "ريال سعودي"], currencies: ["SAR"] },
 	{ names: ["kd", "دينار كويتي"], currencies: ["KWD"] },
-	{ names: ["bd"], currencies: ["BHD"] },
-	{ names: ["qr"], currencies: ["QAR"] },
-	{ names: ["ro"], currencies: ["OMR"] },
-	{ names: ["jd"], currencies: ["JOD"] },
-	{ names: ["le"], currencies: ["EGP"] },
+	{ names: ["bd", "دينار بحريني"], currencies: ["BHD"] },
+	{ names: ["qr", "ريال قطري"], currencies: ["QAR"] },
+	{ names: ["ro", "ريال عماني"], currencies: ["OMR"] },
+	{ names: ["jd", "دينار أردني"], currencies: ["JOD"] },
+	{ names: ["le", "جنيه مصري"], currencies: ["EGP"] },
+	{ names: ["درهم إماراتي"], currencies: ["AED"] },
+	// Both د.إ and د.أ are often typed without the hamza.
+	{ names: ["د.ا"], currencies: ["AED", "JOD"] },
+	{ names: ["us$"], currencies: ["USD"] },
 ];
 
 const CURRENCIES_BY_NAME = new Map<string, readonly string[]>([

@@ -1,0 +1,110 @@
+import { parseTestMenu, summarizeMenu } from "../test/parseTestMenu";
+
+describe("an item line", () => {
+	it.each([
+		["Tea 5", "Tea = 5.00"],
+		["Tea: SR5.5", "Tea = 5.50"],
+		["Tea 5,50", "Tea = 5.50"],
+		["Tea\u00a0/\u00a0شاي\u00a05\u00a0SAR", "Tea+شاي = 5.00"],
+		["Tea.....5", "Tea = 5.00"],
+		["Tea (5 riyals)", "Tea = 5.00"],
+		["☕ *Tea* = 5/- 🔥", "Tea = 5.00"],
+		["2. Tea – 5", "Tea = 5.00"],
+		["١- شاي ٥ ر.س.", "شاي = 5.00"],
+		["شاي بـ٥ ريال سعودي", "شاي = 5.00"],
+		["5 SAR Tea", "Tea = 5.00"],
+		["Tea 5 شاي", "Tea+شاي = 5.00"],
+		["Tea - 5 SAR - شاي", "Tea+شاي = 5.00"],
+		["[08/01/2027, 10:15] Sara: Tea 5", "Tea = 5.00"],
+		["Bridal 1,250.00", "Bridal = 1250.00"],
+		["Extra shot +3", "Extra shot = 3.00"],
+		["Gel 50", "Gel = 50.00"],
+		["V60 18", "V60 = 18.00"],
+		["7up 3", "7up = 3.00"],
+		["Massage 60 min 200", "Massage 60 min = 200.00"],
+		["Combo 1 - 25", "Combo 1 = 25.00"],
+		["Combo 1 SAR 25", "Combo 1 = 25.00"],
+		["Box of 12: 40", "Box of 12 = 40.00"],
+		["Latte large 15", "Latte large = 15.00"],
+		["Latte: small 12, large 15 SAR", "Latte = Small 12.00, Large 15.00"],
+		["لاتيه صغير ١٢ / كبير ١٥", "لاتيه = Small 12.00, Large 15.00"],
+	])("reads %s", (line, expectedSummary) => {
+		expect(summarizeMenu(line)).toEqual([expectedSummary]);
+	});
+
+	it.each([
+		"Latte 12/15",
+		"Latte 12 15",
+		"Haircut 50 - 80",
+		"Bridal 1 250",
+		"Open until 11:30",
+		"Massage 30 min 120, 60 min 200",
+	])("reports %s as ambiguous", (line) => {
+		expect(summarizeMenu(line)).toEqual(["row 1: ambiguousPrice"]);
+	});
+
+	it("reads calories apart from the price", () => {
+		expect(parseTestMenu("Latte 18 (120 kcal)").items).toMatchObject([
+			{ name: { en: "Latte" }, price: "18.00", calories: 120 },
+		]);
+	});
+
+	it.each([
+		"Karak 6 - tea with milk and cardamom",
+		"Karak 6 (tea with milk and cardamom)",
+		"Karak 6\ntea with milk and cardamom",
+	])("reads the description of %j", (text) => {
+		expect(parseTestMenu(text).items).toMatchObject([
+			{ price: "6.00", description: { en: "tea with milk and cardamom" } },
+		]);
+	});
+});
+
+describe("a message", () => {
+	it.each(["Teas", "Teas:", "*Teas*", "## Teas", "=== Teas ===", "🍵 Teas 🍵"])(
+		"reads the heading %s",
+		(heading) => {
+			expect(summarizeMenu(`Cake 9\n\n${heading}\nMint 5`)).toEqual([
+				"Cake = 9.00",
+				"Teas > Mint = 5.00",
+			]);
+		},
+	);
+
+	it.each([
+		[
+			"plain headings without empty lines",
+			"Teas\nMint 5\nCakes\nDate 9",
+			["Teas > Mint = 5.00", "Cakes > Date = 9.00"],
+		],
+		[
+			"a greeting and a title",
+			"Hi, here it is\nWinter menu 2027\n\nTeas:\nMint 5",
+			["Teas > Mint = 5.00"],
+		],
+		[
+			"prices on their own lines",
+			"Teas\nMint\nSAR 5\nKarak\nSAR 6",
+			["Teas > Mint = 5.00", "Teas > Karak = 6.00"],
+		],
+		["a bulleted item without a price", "- Tea 5\n- Water", ["Tea = 5.00", "Water = null"]],
+		[
+			"a list without prices",
+			"Nails:\nManicure\nPedicure",
+			["Nails > Manicure = null", "Nails > Pedicure = null"],
+		],
+	])("reads %s", (_description, text, expectedSummary) => {
+		expect(summarizeMenu(text)).toEqual(expectedSummary);
+	});
+
+	it.each(["Water", "To order call us on 051 234 5678"])(
+		"reports %j between items instead of guessing",
+		(line) => {
+			expect(summarizeMenu(`Tea 5\n${line}\nCake 9`)).toEqual([
+				"Tea = 5.00",
+				"Cake = 9.00",
+				"row 2: missingPrice",
+			]);
+		},
+	);
+});
