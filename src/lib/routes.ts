@@ -4,8 +4,8 @@ import type { PlanLimitName, ThemeFields } from "@wijha/domain";
 
 export type TabRoutes = {
 	Dashboard: undefined;
-	/** `sheet` opens that sheet when the tab opens. */
-	Editor: { sheet?: "profile" | "add" } | undefined;
+	/** `sheet` or `blockId` names a sheet to open with the tab. */
+	Editor: { sheet?: "profile" | "add"; blockId?: string } | undefined;
 	Theme: undefined;
 	Analytics: undefined;
 	/** `request` makes the assistant start that request when the tab opens. */
