@@ -68,11 +68,12 @@ export function createChatReply(input: ChatInput): ChatReply {
 
 /** Returns undefined when no rule recognises the message. */
 function findSuggestions(input: ChatInput): Suggestion[] | undefined {
-	const [, suggestForCommand] =
-		COMMAND_RULES.find(([pattern]) => pattern.test(input.message)) ?? [];
+	// A keyword inside a URL or a username is not a request.
+	const words = input.message.replace(/\S*[@./][a-z]\S*/gi, "");
+	const [, suggestForCommand] = COMMAND_RULES.find(([pattern]) => pattern.test(words)) ?? [];
 	if (suggestForCommand) return suggestForCommand(input);
 
-	const template = findBusinessTemplate(input.message.replace(/\S*[@./]\w\S*/g, ""));
+	const template = findBusinessTemplate(words);
 	const links = suggestLinks(input);
 	if (!template) return links.length > 0 ? links : undefined;
 	return uniqBy([...links, ...suggestForBusiness(input.page, template)], (suggestion) =>

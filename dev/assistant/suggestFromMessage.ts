@@ -24,7 +24,7 @@ const LINK_KEYWORDS: readonly [LinkKind, RegExp][] = [
 	["phone", /phone|هاتف|جوال/i],
 	["website", /website|موقع/i],
 ];
-const TARGET_PATTERN = /(?:https?:\/\/|@|\w+\.(?=[a-z]{2}))\S*[\w/\]]|\[\w+\]/i;
+const TARGET_PATTERN = /(?:https?:\/\/|@|[\w-]+\.(?=[a-z]{2}))\S*[\w/\]]|\[\w+\]/i;
 const CLAUSE_SEPARATOR_PATTERN = /[\n،;]|[,:] | and /;
 const PRICED_ITEM_PATTERN =
 	/^(?:add|أضف|اضف)?\s*([\p{L}\p{M} '-]{2,40}?)(?: for| at| بسعر| ب)?[\s-]+(\p{Nd}+(?:[.٫]\p{Nd}+)?)/iu;

@@ -1,16 +1,20 @@
-import { diffPageContent, type PageContent } from "../page";
-import { getOtherLanguage } from "../text";
+import { diffPageContent, type PageContent, type PageEdit } from "../page";
+import type { LocalizedText } from "../text";
 import type { ActionEdits, Translation } from "./actionSchema";
-import { findMissingTexts, mapPageTexts } from "./pageTexts";
+import { listPageTexts, mapPageTexts } from "./pageTexts";
+
+type TextSelector = (translation: Translation) => LocalizedText;
 
 /** A field that the owner has edited since is skipped, and the other fields are still changed. */
 export function getTranslationEdits(
 	content: PageContent,
 	translations: readonly Translation[],
 ): ActionEdits {
+	const applicableTranslations = filterApplicableTranslations(content, translations);
+	const appliedTranslations = filterByCurrentText(content, translations, getTranslatedText);
 	return {
-		applyEdits: diffPageContent(content, addTranslations(content, translations)),
-		undoEdits: diffPageContent(content, removeTranslations(content, translations)),
+		applyEdits: createTextEdits(content, applicableTranslations, getTranslatedText),
+		undoEdits: createTextEdits(content, appliedTranslations, getOriginalText),
 	};
 }
 
@@ -19,38 +23,43 @@ export function filterApplicableTranslations(
 	content: PageContent,
 	translations: readonly Translation[],
 ): Translation[] {
-	const missingTextsByPath = indexByPath(findMissingTexts(content));
-	return translations.filter(({ path, sourceText, targetLanguage }) => {
-		const missingText = missingTextsByPath.get(path);
-		return missingText?.sourceText === sourceText && missingText.targetLanguage === targetLanguage;
-	});
+	return filterByCurrentText(content, translations, getOriginalText);
 }
 
-function addTranslations(content: PageContent, translations: readonly Translation[]): PageContent {
-	const translationsByPath = indexByPath(filterApplicableTranslations(content, translations));
-	return mapPageTexts(content, ({ path, text }) => {
-		const translation = translationsByPath.get(path);
-		return translation ? { ...text, [translation.targetLanguage]: translation.targetText } : text;
-	});
-}
-
-function removeTranslations(
+function filterByCurrentText(
 	content: PageContent,
 	translations: readonly Translation[],
-): PageContent {
-	const translationsByPath = indexByPath(translations);
-	return mapPageTexts(content, ({ path, text }) => {
-		const translation = translationsByPath.get(path);
-		if (!translation) return text;
-		const { sourceText, targetLanguage, targetText } = translation;
-		const isUnedited =
-			text[targetLanguage] === targetText && text[getOtherLanguage(targetLanguage)] === sourceText;
-		return isUnedited ? { ...text, [targetLanguage]: "" } : text;
+	getExpectedText: TextSelector,
+): Translation[] {
+	const textsByPath = new Map(listPageTexts(content).map(({ path, text }) => [path, text]));
+	return translations.filter((translation) => {
+		const currentText = textsByPath.get(translation.path);
+		const { en, ar } = getExpectedText(translation);
+		return currentText?.en === en && currentText.ar === ar;
 	});
 }
 
-function indexByPath<Entry extends { path: string }>(
-	entries: readonly Entry[],
-): Map<string, Entry> {
-	return new Map(entries.map((entry) => [entry.path, entry]));
+function createTextEdits(
+	content: PageContent,
+	translations: readonly Translation[],
+	getNewText: TextSelector,
+): PageEdit[] {
+	if (translations.length === 0) return [];
+	const newTextsByPath = new Map(
+		translations.map((translation) => [translation.path, getNewText(translation)]),
+	);
+	return diffPageContent(
+		content,
+		mapPageTexts(content, ({ path, text }) => newTextsByPath.get(path) ?? text),
+	);
+}
+
+function getTranslatedText({ sourceText, targetLanguage, targetText }: Translation): LocalizedText {
+	return targetLanguage === "ar"
+		? { en: sourceText, ar: targetText }
+		: { en: targetText, ar: sourceText };
+}
+
+function getOriginalText(translation: Translation): LocalizedText {
+	return getTranslatedText({ ...translation, targetText: "" });
 }

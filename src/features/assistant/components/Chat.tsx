@@ -1,0 +1,122 @@
+import { useNavigation } from "@react-navigation/native";
+import { cleanInput } from "@wijha/domain";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { Badge } from "@/components/ui/Badge";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useServices } from "@/services/services";
+import { useIsGuest } from "@/stores/accountStore";
+import { useIsOnline } from "@/stores/connectionStore";
+import { usePageStore } from "@/stores/pageStore";
+import { acknowledgeNotice, useIsNoticeAcknowledged } from "@/stores/settingsStore";
+import { type Conversation, groupExchanges, type Prompt } from "../conversation";
+import { useOutgoingMessage } from "../hooks/useOutgoingMessage";
+import { useRoutePrompt } from "../hooks/useRoutePrompt";
+import { ChatLoadBoundary } from "./ChatLoadBoundary";
+import { ChatNotice } from "./ChatNotice";
+import { Composer } from "./Composer";
+import { ConsentSheet } from "./ConsentSheet";
+import { EmptyChat } from "./EmptyChat";
+import { ExchangeList } from "./ExchangeList";
+
+interface ChatProps {
+	conversation: Conversation;
+	consentNoticeId: string;
+	onRetryLoad(): void;
+}
+
+export function Chat({ conversation, consentNoticeId, onRetryLoad }: ChatProps): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const { showToast } = useServices();
+	const isGuest = useIsGuest();
+	const isOnline = useIsOnline();
+	const isPageReady = usePageStore(({ loadStatus }) => loadStatus === "ready");
+	const hasConsent = useIsNoticeAcknowledged(consentNoticeId);
+	const [draftText, setDraftText] = useState("");
+	const [promptAwaitingConsent, setPromptAwaitingConsent] = useState<Prompt>();
+
+	function openUpgrade(): void {
+		if (isGuest) navigation.navigate("CreateAccount");
+		else navigation.navigate("Plans", { limit: "assistantRequests" });
+	}
+
+	const outgoingMessage = useOutgoingMessage(conversation, openUpgrade);
+	const { messages, quota } = conversation;
+	const exchanges = groupExchanges(messages ?? [], outgoingMessage.request);
+	const isQuotaExhausted = quota?.remainingUses === 0;
+
+	function sendPrompt(prompt: Prompt): void {
+		Keyboard.dismiss();
+		setDraftText((text) => (cleanInput(text) === prompt.text ? "" : text));
+		outgoingMessage.sendPrompt(prompt);
+	}
+
+	function submitPrompt(prompt: Prompt): void {
+		if (!isOnline) showToast(t("common.needsConnection"));
+		else if (isQuotaExhausted) openUpgrade();
+		else if (!hasConsent) setPromptAwaitingConsent(prompt);
+		else sendPrompt(prompt);
+	}
+
+	function handleConsent(prompt: Prompt): void {
+		acknowledgeNotice(consentNoticeId);
+		setPromptAwaitingConsent(undefined);
+		sendPrompt(prompt);
+	}
+
+	function editFailedMessage(failedText: string): void {
+		setDraftText((text) => `${failedText}\n${text}`.trim());
+		outgoingMessage.discardRequest();
+	}
+
+	useRoutePrompt(isPageReady && messages !== undefined && !outgoingMessage.isPending, submitPrompt);
+
+	return (
+		<Screen>
+			<ScreenHeader title={t("assistant.title")}>
+				{quota && (
+					<Badge
+						label={t("assistant.remainingUses", quota)}
+						tone={isQuotaExhausted ? "warning" : "neutral"}
+					/>
+				)}
+			</ScreenHeader>
+			<ChatLoadBoundary conversation={conversation} onRetry={onRetryLoad}>
+				{exchanges.length === 0 ? (
+					<EmptyChat onSubmitPrompt={submitPrompt} />
+				) : (
+					<ExchangeList
+						exchanges={exchanges}
+						outgoingMessage={outgoingMessage}
+						onSetActionStatus={conversation.setActionStatus}
+						onEditFailedMessage={editFailedMessage}
+						onSubmitPrompt={submitPrompt}
+					/>
+				)}
+				<Composer
+					text={draftText}
+					canSend={isOnline && !outgoingMessage.isPending}
+					isFollowUp={exchanges.length > 0}
+					onChangeText={setDraftText}
+					onSubmitPrompt={submitPrompt}
+				>
+					<ChatNotice
+						isQuotaExhausted={
+							isQuotaExhausted || outgoingMessage.refusal === "guestCapacityReached"
+						}
+						onUpgrade={openUpgrade}
+					/>
+				</Composer>
+			</ChatLoadBoundary>
+			{promptAwaitingConsent && (
+				<ConsentSheet
+					onAccept={() => handleConsent(promptAwaitingConsent)}
+					onClose={() => setPromptAwaitingConsent(undefined)}
+				/>
+			)}
+		</Screen>
+	);
+}

@@ -1,0 +1,57 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
+import { Text } from "@/components/ui/Text";
+import type { OutgoingMessage } from "../hooks/useOutgoingMessage";
+import { ButtonPair } from "./ButtonPair";
+import { PendingIndicator } from "./PendingIndicator";
+
+interface OutgoingStatusProps {
+	outgoingMessage: OutgoingMessage;
+	onEdit(): void;
+}
+
+/** Shown under a message that has no reply: the pending indicator, or the failure with Retry. */
+export function OutgoingStatus({
+	outgoingMessage: { request, refusal, requestError, retryRequest },
+	onEdit,
+}: OutgoingStatusProps): ReactNode {
+	const { t } = useTranslation();
+	if (!refusal && !requestError)
+		return <PendingIndicator label={t(`assistant.pending.${request?.intent ?? "chat"}`)} />;
+	return (
+		<Card style={styles.card}>
+			<View style={styles.summary}>
+				<IconTile color="errorBackground">
+					<Icon icon={CircleAlert} color="error" />
+				</IconTile>
+				<View style={styles.text}>
+					<Text role="alert" aria-live="polite" variant="bodyMedium">
+						{refusal
+							? t(`assistant.errors.${refusal}`)
+							: t(`common.requestErrors.${requestError ?? "unknown"}`)}
+					</Text>
+					{refusal && refusal !== "quotaExceeded" && (
+						<Text variant="caption" color="textSecondary">
+							{t("assistant.notCounted")}
+						</Text>
+					)}
+				</View>
+			</View>
+			<ButtonPair
+				secondary={{ label: t("assistant.editMessage"), onPress: onEdit }}
+				primary={{ label: t("common.retry"), onPress: retryRequest }}
+			/>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { gap: 12 },
+	summary: { flexDirection: "row", alignItems: "center", gap: 12 },
+	text: { flex: 1 },
+});

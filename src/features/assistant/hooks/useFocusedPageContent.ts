@@ -1,0 +1,14 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { PageContent } from "@wijha/domain";
+import { noop } from "es-toolkit";
+import { useSyncExternalStore } from "react";
+import { usePageStore } from "@/stores/pageStore";
+
+/** Follows the page only while the tab is focused, so typing in another tab does not re-evaluate every card. */
+export function useFocusedPageContent(): PageContent {
+	const isFocused = useIsFocused();
+	return useSyncExternalStore(
+		(handleChange) => (isFocused ? usePageStore.subscribe(handleChange) : noop),
+		() => usePageStore.getState().content,
+	);
+}
