@@ -99,7 +99,12 @@ export function LiftedRow<Item>({
 			translateY.get() - originY,
 		);
 		if (toIndex !== (pendingMove.get()?.toIndex ?? fromIndex)) {
-			pendingMove.set({ fromIndex, toIndex, cellHeight: cellHeights[fromIndex] ?? rowHeight });
+			pendingMove.set({
+				fromIndex,
+				toIndex,
+				offsetY,
+				cellHeight: cellHeights[fromIndex] ?? rowHeight,
+			});
 			scheduleOnRN(playHaptic, "selection");
 		}
 

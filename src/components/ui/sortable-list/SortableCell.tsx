@@ -8,7 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { STATE_TIMING } from "@/theme";
 import { CellIndexContext, useDragContext } from "./dragContext";
-import { getShiftDirection } from "./dragGeometry";
+import { getRowShift } from "./dragGeometry";
 
 interface SortableCellProps extends ViewProps {
 	index: number;
@@ -35,7 +35,7 @@ export function SortableCell({ index, style, ...viewProps }: SortableCellProps):
 			return (
 				move && {
 					top,
-					shiftY: getShiftDirection(index, move.fromIndex, move.toIndex) * move.cellHeight,
+					shiftY: getRowShift(index, move),
 				}
 			);
 		},

@@ -12,7 +12,8 @@ import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { useAnimatedRef, useSharedValue } from "react-native-reanimated";
 import { playHaptic } from "@/lib/haptics";
 import { SIZES } from "@/theme";
-import { DragContext, type DragPhase, type PendingMove } from "./dragContext";
+import { DragContext, type DragPhase } from "./dragContext";
+import type { PendingMove } from "./dragGeometry";
 import { type DragLayout, LiftedRow } from "./LiftedRow";
 import { SortableCell } from "./SortableCell";
 

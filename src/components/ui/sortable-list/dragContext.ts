@@ -1,15 +1,9 @@
 import { createContext, use } from "react";
 import type { SharedValue } from "react-native-reanimated";
+import type { PendingMove } from "./dragGeometry";
 
 /** "released" lasts until the next frame starts the drop animation, and "dropping" until that animation ends. */
 export type DragPhase = "idle" | "dragging" | "released" | "dropping";
-
-/** The move that a drop would make now. */
-export interface PendingMove {
-	fromIndex: number;
-	toIndex: number;
-	cellHeight: number;
-}
 
 interface DragContextValue {
 	phase: SharedValue<DragPhase>;

@@ -1,4 +1,4 @@
-import { findDropTarget, getAutoScrollVelocity, getShiftDirection } from "./dragGeometry";
+import { findDropTarget, getAutoScrollVelocity, getRowShift } from "./dragGeometry";
 
 const CELL_HEIGHTS = [80, 50, 80, 80];
 
@@ -19,20 +19,14 @@ describe("findDropTarget", () => {
 	});
 });
 
-describe("getShiftDirection", () => {
+describe("getRowShift", () => {
 	it.each([
-		[0, 2, [0, -1, -1, 0]],
-		[3, 1, [0, 1, 1, 0]],
-		[1, 1, [0, 0, 0, 0]],
-	])(
-		"shifts only the rows between fromIndex %i and toIndex %i",
-		(fromIndex, toIndex, expectedDirections) => {
-			const directions = CELL_HEIGHTS.map((_, index) =>
-				getShiftDirection(index, fromIndex, toIndex),
-			);
-			expect(directions).toEqual(expectedDirections);
-		},
-	);
+		[{ fromIndex: 0, toIndex: 2, offsetY: 130, cellHeight: 80 }, [130, -80, -80, 0]],
+		[{ fromIndex: 3, toIndex: 1, offsetY: -130, cellHeight: 80 }, [0, 80, 80, -130]],
+		[{ fromIndex: 1, toIndex: 1, offsetY: 0, cellHeight: 50 }, [0, 0, 0, 0]],
+	])("shifts only the rows from fromIndex to toIndex of %j", (move, expectedShifts) => {
+		expect(CELL_HEIGHTS.map((_, index) => getRowShift(index, move))).toEqual(expectedShifts);
+	});
 });
 
 describe("getAutoScrollVelocity", () => {

@@ -2,10 +2,16 @@
 const AUTO_SCROLL_ZONE = 72;
 const MAX_AUTO_SCROLL_POINTS_PER_MS = 1;
 
-export interface DropTarget {
+interface DropTarget {
 	toIndex: number;
 	/** The distance from the dragged row's original top to its top at toIndex. */
 	offsetY: number;
+}
+
+/** The move that a drop would make now. */
+export interface PendingMove extends DropTarget {
+	fromIndex: number;
+	cellHeight: number;
 }
 
 /** Finds where the row at fromIndex lands after dragOffsetY. It passes a row once it covers half of it. */
@@ -28,11 +34,13 @@ export function findDropTarget(
 	return { toIndex, offsetY: step * passedHeight };
 }
 
-/** Returns -1 when the row at `index` moves up to make room for the dragged row, 1 when it moves down, and otherwise 0. */
-export function getShiftDirection(index: number, fromIndex: number, toIndex: number): -1 | 0 | 1 {
+/** Returns the distance by which `move` displaces the row at `index`. */
+export function getRowShift(index: number, move: PendingMove): number {
 	"worklet";
-	if (index > fromIndex && index <= toIndex) return -1;
-	return index < fromIndex && index >= toIndex ? 1 : 0;
+	const { fromIndex, toIndex, offsetY, cellHeight } = move;
+	if (index === fromIndex) return offsetY;
+	if (index > fromIndex && index <= toIndex) return -cellHeight;
+	return index < fromIndex && index >= toIndex ? cellHeight : 0;
 }
 
 /** Returns the scroll velocity in points per millisecond. It grows as the dragged row nears an edge of the viewport. */

@@ -1,0 +1,27 @@
+import { pageFieldsSchema } from "@wijha/domain";
+import { listCountryOptions, listTimeZoneOptions } from "./regions";
+
+describe("listCountryOptions", () => {
+	it("starts with the selected country, named in the given language", () => {
+		expect(listCountryOptions("KW", "ar")[0]).toMatchObject({ value: "KW", label: "الكويت" });
+	});
+});
+
+describe("listTimeZoneOptions", () => {
+	it("includes a capital whose zone is an alias", () => {
+		expect(listTimeZoneOptions("UTC", "en")).toContainEqual(
+			expect.objectContaining({ value: "Asia/Muscat", label: "Oman · Muscat" }),
+		);
+	});
+
+	it("includes a selected zone that has no city", () => {
+		expect(listTimeZoneOptions("UTC", "en")[0].value).toBe("UTC");
+	});
+
+	it("offers only zones that pageFieldsSchema accepts", () => {
+		const invalidOptions = listTimeZoneOptions("UTC", "en").filter(
+			({ value }) => !pageFieldsSchema.shape.timeZone.safeParse(value).success,
+		);
+		expect(invalidOptions).toEqual([]);
+	});
+});
