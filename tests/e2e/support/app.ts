@@ -36,10 +36,10 @@ export async function openAppSignedIn(
 	await deleteApp(app);
 
 	await page.goto("/canvaskit.js");
-	await page.evaluate(
-		([key, value]) => localStorage.setItem(key, value),
-		[`firebase:authUser:${API_KEY}:[DEFAULT]`, JSON.stringify(user)],
-	);
+	await page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+		key: `firebase:authUser:${API_KEY}:[DEFAULT]`,
+		value: JSON.stringify(user),
+	});
 	await page.goto("/");
 }
 

@@ -1,5 +1,4 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import { Portal } from "@gorhom/portal";
 import { NavigationContext } from "@react-navigation/native";
 import { type ReactNode, use, useEffect, useEffectEvent, useSyncExternalStore } from "react";
 import {
@@ -15,6 +14,7 @@ import Animated, { FadeIn, FadeOut, SlideOutDown } from "react-native-reanimated
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, EXIT_DURATION_MS, RADII, STATE_TIMING } from "@/theme";
 import { useIsSheetCovered } from "./SheetProvider";
+import { SynchronousPortal } from "./SynchronousPortal";
 
 const TOP_GAP = 16;
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
@@ -44,9 +44,9 @@ export function SheetFrame(props: SheetFrameProps): ReactNode {
 	);
 	return (
 		isScreenFocused && (
-			<Portal>
+			<SynchronousPortal>
 				<SheetPanel {...props} />
-			</Portal>
+			</SynchronousPortal>
 		)
 	);
 }
