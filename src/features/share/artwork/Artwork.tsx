@@ -4,11 +4,11 @@ import { usePageDesign } from "@/components/page/PageDesignContext";
 import { QR_BACKGROUND_COLOR, QrCode } from "@/components/page/QrCode";
 import type { ArtworkRef } from "../captureArtwork";
 import { EXPORT_FORMATS, type ExportFormatId } from "../exportFormats";
-import type { ArtworkSubject } from "./artworkProps";
+import type { ArtworkSubject } from "./artworkSubject";
 import { StoryImage } from "./StoryImage";
 import { TableCard } from "./TableCard";
 
-interface ArtworkViewProps {
+interface ArtworkProps {
 	formatId: ExportFormatId;
 	subject: ArtworkSubject;
 	width: number;
@@ -16,17 +16,14 @@ interface ArtworkViewProps {
 }
 
 /** The image of an export format, at any width. */
-export function Artwork({ formatId, subject, width, ref }: ArtworkViewProps): ReactNode {
-	const { theme } = usePageDesign();
+export function Artwork({ formatId, subject, width, ref }: ArtworkProps): ReactNode {
+	const { theme, colors } = usePageDesign();
 	const { widthPx, heightPx } = EXPORT_FORMATS[formatId];
 	const height = (width * heightPx) / widthPx;
 	const unit = width / 100;
+	const backgroundColor = formatId === "qr" ? QR_BACKGROUND_COLOR : colors.accent;
 	return (
-		<View
-			ref={ref}
-			collapsable={false}
-			style={{ width, height, backgroundColor: QR_BACKGROUND_COLOR }}
-		>
+		<View ref={ref} collapsable={false} style={{ width, height, backgroundColor }}>
 			{formatId === "qr" && <QrCode value={subject.qrUrl} color={theme.accentColor} size={width} />}
 			{formatId === "tableCard" && <TableCard subject={subject} unit={unit} />}
 			{formatId === "story" && <StoryImage subject={subject} unit={unit} />}

@@ -11,14 +11,14 @@ import { View } from "react-native";
 import { usePageDesign } from "@/components/page/PageDesignContext";
 import { PageDesignText } from "@/components/page/PageDesignText";
 import { DirectionScope } from "@/theme";
-import type { ArtworkProps } from "./artworkProps";
+import type { ArtworkPartProps } from "./artworkSubject";
 import { fitText } from "./fitText";
 
 const TEXT_WIDTH = 72;
 const MIN_FONT_SIZE = 2.8;
 
 /** The name in the page's default language, and under it the other language's name when that differs. */
-export function ArtworkNames({ subject: { page, handle }, unit }: ArtworkProps): ReactNode {
+export function ArtworkNames({ subject: { page, handle }, unit }: ArtworkPartProps): ReactNode {
 	const { colors } = usePageDesign();
 	const primaryName = resolvePageName(page, page.defaultLang, handle);
 	const secondaryName = resolvePageName(page, getOtherLanguage(page.defaultLang), handle);
@@ -33,7 +33,7 @@ export function ArtworkNames({ subject: { page, handle }, unit }: ArtworkProps):
 }
 
 /** The invitation to scan, in both languages whatever the app's language. */
-export function ArtworkCaptions({ subject: { page, hasMenu }, unit }: ArtworkProps): ReactNode {
+export function ArtworkCaptions({ subject: { page, hasMenu }, unit }: ArtworkPartProps): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<View>
@@ -50,7 +50,7 @@ export function ArtworkCaptions({ subject: { page, hasMenu }, unit }: ArtworkPro
 	);
 }
 
-export function ArtworkUrl({ subject, unit }: ArtworkProps): ReactNode {
+export function ArtworkUrl({ subject, unit }: ArtworkPartProps): ReactNode {
 	const { colors } = usePageDesign();
 	return (
 		<ArtworkLine

@@ -5,7 +5,7 @@ import { Avatar } from "@/components/page/Avatar";
 import { usePageDesign } from "@/components/page/PageDesignContext";
 import { ArtworkQrTile } from "./ArtworkQrTile";
 import { ArtworkCaptions, ArtworkNames, ArtworkUrl } from "./ArtworkText";
-import type { ArtworkProps } from "./artworkProps";
+import type { ArtworkPartProps } from "./artworkSubject";
 import { StarPattern } from "./StarPattern";
 
 const HEIGHT = 178;
@@ -14,7 +14,7 @@ const SAFE_INSET = 23;
 /** A story is read on a phone screen, which is narrower than the printed card. */
 const TEXT_SCALE = 1.15;
 
-export function StoryImage({ subject, unit }: ArtworkProps): ReactNode {
+export function StoryImage({ subject, unit }: ArtworkPartProps): ReactNode {
 	const { theme, colors } = usePageDesign();
 	const { page } = subject;
 	const textUnit = unit * TEXT_SCALE;

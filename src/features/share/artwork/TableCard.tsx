@@ -5,14 +5,14 @@ import { Avatar } from "@/components/page/Avatar";
 import { usePageDesign } from "@/components/page/PageDesignContext";
 import { ArtworkQrTile } from "./ArtworkQrTile";
 import { ArtworkCaptions, ArtworkNames, ArtworkUrl } from "./ArtworkText";
-import type { ArtworkProps } from "./artworkProps";
+import type { ArtworkPartProps } from "./artworkSubject";
 import { StarPattern } from "./StarPattern";
 
 const HEIGHT = 141;
-/** Over 6 mm, so that a printer's unprintable margin or a card holder covers only the pattern. */
+/** About 6 mm, so that a printer's unprintable margin or a card holder covers only the pattern. */
 const FRAME_WIDTH = 6;
 
-export function TableCard({ subject, unit }: ArtworkProps): ReactNode {
+export function TableCard({ subject, unit }: ArtworkPartProps): ReactNode {
 	const { theme, colors } = usePageDesign();
 	const { page } = subject;
 	return (

@@ -10,7 +10,7 @@ import { ScaledView } from "@/components/page/ScaledView";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { createThemedStyles, LIGHT_THEME, RADII } from "@/theme";
 import { Artwork } from "../artwork/Artwork";
-import type { ArtworkSubject } from "../artwork/artworkProps";
+import type { ArtworkSubject } from "../artwork/artworkSubject";
 import { EXPORT_FORMATS, type ExportFormatId } from "../exportFormats";
 
 const MIN_HEIGHT = 220;

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { DirectionScope, useTheme } from "@/theme";
 import { Artwork } from "../artwork/Artwork";
-import type { ArtworkSubject } from "../artwork/artworkProps";
+import type { ArtworkSubject } from "../artwork/artworkSubject";
 import type { ArtworkRef } from "../captureArtwork";
 import { EXPORT_FORMATS, type ExportFormatId } from "../exportFormats";
 

@@ -11,7 +11,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/services/services";
-import type { ArtworkSubject } from "../artwork/artworkProps";
+import type { ArtworkSubject } from "../artwork/artworkSubject";
 import type { ArtworkRef } from "../captureArtwork";
 import { EXPORT_FORMAT_IDS, type ExportFormatId } from "../exportFormats";
 import { ArtworkPreview } from "./ArtworkPreview";

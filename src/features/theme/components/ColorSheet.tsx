@@ -6,7 +6,7 @@ import ColorPicker, { HueSlider, Panel1 } from "reanimated-color-picker";
 import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/sheets/FormSheet";
 import { TextField } from "@/components/ui/TextField";
-import { createThemedStyles, DirectionScope, RADII } from "@/theme";
+import { createThemedStyles, DirectionScope, RADII, SIZES } from "@/theme";
 import type { ColorFieldName } from "../customTheme";
 import { parseHexColor } from "../parseHexColor";
 import { MiniPreview } from "./MiniPreview";
@@ -82,8 +82,8 @@ export function ColorSheet({
 					onCompleteJS={({ hex }) => setPickerValue(hex)}
 					colorAnnouncementFormat="hex"
 					thumbShape="circle"
-					thumbSize={32}
-					sliderThickness={32}
+					thumbSize={36}
+					sliderThickness={SIZES.touchTarget}
 					boundedThumb
 					style={styles.picker}
 				>

@@ -45,7 +45,7 @@ export function PresetGrid({ selectedId, onSelect }: PresetGridProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-	grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 12, marginHorizontal: -COLUMN_GAP / 2 },
+	grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 9, marginHorizontal: -COLUMN_GAP / 2 },
 	option: { width: "25%", paddingHorizontal: COLUMN_GAP / 2 },
 	avatar: { alignSelf: "center", width: 20, height: 20, borderRadius: RADII.full },
 	button: { height: 13 },

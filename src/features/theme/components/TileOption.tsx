@@ -50,7 +50,7 @@ export function TileOption({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-	option: { gap: 7 },
+	option: { gap: 6 },
 	tile: {
 		gap: 6,
 		padding: 10,

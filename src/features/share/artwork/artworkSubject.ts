@@ -8,7 +8,7 @@ export interface ArtworkSubject {
 	hasMenu: boolean;
 }
 
-export interface ArtworkProps {
+export interface ArtworkPartProps {
 	subject: ArtworkSubject;
 	/** 1% of the artwork's width in points. Every length is a multiple of it, so the preview and the export match. */
 	unit: number;
