@@ -25,3 +25,7 @@ export function trimDecoration(text: string): string {
 		.slice(characters.findIndex(isContent), characters.findLastIndex(isContent) + 1)
 		.join("");
 }
+
+export function hasContent(line: string): boolean {
+	return /[\p{L}\p{Nd}]/u.test(line);
+}

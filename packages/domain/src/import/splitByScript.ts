@@ -1,5 +1,5 @@
 import { maxBy } from "es-toolkit";
-import { hasArabicLetters, type LocalizedText } from "../text";
+import { hasArabicLetters, LANGUAGES, type LocalizedText } from "../text";
 
 const LATIN_WORD_PATTERN = /[a-zà-ž]{3}/i;
 const SIZE_PATTERN = /^\W*(?:x*[a-z]|[\d. ]+(?:ml|l|g|kg|oz|cm))\W*$/i;
@@ -44,4 +44,9 @@ function isLikelyTranslation({ en, ar }: LocalizedText): boolean {
 /** Fills each empty slot of `text` from fallbackText. */
 export function fillEmptySlots(text: LocalizedText, fallbackText: LocalizedText): LocalizedText {
 	return { en: text.en || fallbackText.en, ar: text.ar || fallbackText.ar };
+}
+
+/** Whether fillEmptySlots would keep all of otherText. */
+export function fitsEmptySlots(text: LocalizedText, otherText: LocalizedText): boolean {
+	return LANGUAGES.every((language) => text[language] === "" || otherText[language] === "");
 }

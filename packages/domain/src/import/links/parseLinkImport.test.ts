@@ -14,6 +14,7 @@ describe("parseLinkImport", () => {
 		["example.com", "website", "https://example.com/"],
 		["(see example.com/menu?table=4).", "website", "https://example.com/menu?table=4"],
 		["زورونا example.com/0512345678، شكراً", "website", "https://example.com/0512345678"],
+		["*https://example.com/menu*", "website", "https://example.com/menu"],
 		["instagram.com/dallah?igsh=abc", "instagram", "https://www.instagram.com/dallah"],
 		["Instagram: dallah.cafe", "instagram", "https://www.instagram.com/dallah.cafe"],
 		["Instagram @dallah.cafe", "instagram", "https://www.instagram.com/dallah.cafe"],
@@ -95,7 +96,7 @@ describe("mergeLinkImport", () => {
 		["one number in two forms", "0512345678\n+966512345678", 1],
 		["one username in two cases", "instagram.com/Dallah\nInstagram: @dallah", 1],
 		["one number as phone and WhatsApp", "0512345678\nwa.me/966512345678", 2],
-		["paths that differ in case", "youtu.be/aB\nyoutu.be/Ab", 2],
+		["paths that differ in case", "youtu.be/aB,https://youtu.be/Ab", 2],
 	])("for %s adds the distinct destinations", (_description, text, expectedCount) => {
 		expect(mergeLinkImport(content, parseTestLinks(text).links, randomUUID)).toHaveLength(
 			expectedCount,

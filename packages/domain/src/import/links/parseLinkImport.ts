@@ -1,7 +1,7 @@
 import { isSocialLinkKind } from "../../links";
 import type { CountryCode } from "../../page";
 import type { Result } from "../../result";
-import { parseChatLine, trimDecoration } from "../chatLines";
+import { hasContent, parseChatLine, trimDecoration } from "../chatLines";
 import { type ImportError, MAX_IMPORT_ROWS, prepareImportText, type RowError } from "../importText";
 import { findLinkMatches, type LinkMatch } from "./findLinkMatches";
 import {
@@ -76,10 +76,6 @@ function readLinkLines(input: string, countryCode: CountryCode): Result<LinkLine
 		lines.push({ rowNumber: index + 1, text, matches });
 	}
 	return matchCount === 0 ? { ok: false, error: "empty" } : { ok: true, value: lines };
-}
-
-function hasContent(line: string): boolean {
-	return /[\p{L}\p{Nd}]/u.test(line);
 }
 
 /** Matches the username of a line such as "Snapchat: dallah". */

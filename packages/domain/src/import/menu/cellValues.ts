@@ -20,12 +20,10 @@ const findAllergen = createSynonymLookup<Allergen>({
 	sulphites: "sulphites, sulfites, كبريتيت",
 });
 
-const findKeyword = createSynonymLookup({
-	yes: "yes, y, true, 1, نعم",
-	no: "no, n, false, 0, لا",
-	free: "free, مجاني, مجاناً",
-	none: "none, n/a, null, لا يوجد",
-});
+const BLANK_PATTERN = /^(?:[-–—]*|none|n\/?a|null|لا يوجد)$/i;
+const FREE_PATTERN = /^(?:free|مجان(?:ي|ا|اً|ًا))$/i;
+const YES_PATTERN = /^(?:y|yes|true|1|نعم)$/i;
+const NO_PATTERN = /^(?:n|no|false|0|لا)$/i;
 
 // These ISO 4217 codes are also words in menus: "Gel 50" is a manicure, not 50 Georgian lari.
 const WORD_LIKE_CODE_PATTERN = /^(?:all|bob|cop|cup|gel|mop|pen|rub|top)$/i;
@@ -39,7 +37,7 @@ export function isCurrencyWord(word: string): boolean {
 
 /** Whether `cell` is empty or holds a placeholder such as "-" or "N/A". */
 export function isBlankCell(cell: string): boolean {
-	return /^[-–—]*$/.test(cell) || findKeyword(cell) === "none";
+	return BLANK_PATTERN.test(cell);
 }
 
 /** Parses a price in the currency that it names, or else in defaultCurrency. */
@@ -49,7 +47,7 @@ export function parsePriceCell(
 ): RowResult<{ price: string | null; currency: string }> {
 	if (isBlankCell(cell)) return { ok: true, value: { price: null, currency: defaultCurrency } };
 	const currency = selectCurrency(findPriceCurrencies(cell), defaultCurrency) ?? defaultCurrency;
-	const price = parsePrice(findKeyword(cell) === "free" ? "0" : cell, currency);
+	const price = parsePrice(FREE_PATTERN.test(cell) ? "0" : cell, currency);
 	return price.ok
 		? { ok: true, value: { price: price.value, currency } }
 		: rejectRow(price.error, cell);
@@ -73,10 +71,8 @@ export function parseAllergensCell(cell: string): RowResult<Allergen[]> {
 
 export function parseFlagCell(cell: string): RowResult<boolean | null> {
 	if (isBlankCell(cell)) return { ok: true, value: null };
-	const keyword = findKeyword(cell);
-	return keyword === "yes" || keyword === "no"
-		? { ok: true, value: keyword === "yes" }
-		: rejectRow("invalidFlag", cell);
+	if (YES_PATTERN.test(cell)) return { ok: true, value: true };
+	return NO_PATTERN.test(cell) ? { ok: true, value: false } : rejectRow("invalidFlag", cell);
 }
 
 /** Returns undefined when `candidates` leave a choice, as "dirham" does in a menu in SAR. */

@@ -58,7 +58,8 @@ const findField = createSynonymLookup<ColumnField>({
 	allergens: "allergens, allergen, allergies, الحساسية, مسببات الحساسية",
 	hidden: "hidden, مخفي",
 	soldOut: "sold out, out of stock, نفد, نفدت الكمية",
-	optionName: "option, option name, size, variant, variation, variation name, الخيار, الحجم",
+	optionName:
+		"option, option name, size, duration, variant, variation, variation name, الخيار, الحجم, المدة",
 	optionPrice: "option price, سعر الخيار",
 });
 
@@ -85,6 +86,8 @@ function getColumnKey({ field, language, optionNumber, sizeName }: Column, heade
 
 function parseColumnHeader(header: string): Column | undefined {
 	if (header.length > MAX_HEADER_LENGTH) return undefined;
+	const sizeName = findSizeName(header);
+	if (sizeName) return { field: "optionPrice", sizeName };
 	const latinPart = header.replace(/[\u0600-\u06ff]/g, "");
 	const arabicPart = header.replace(/[a-z]/gi, "");
 	return [header, latinPart, arabicPart].map(parseHeaderText).find(Boolean);

@@ -16,7 +16,14 @@ export function parseMenuImport(input: string, currency: string): Result<MenuImp
 	const text = prepareImportText(input);
 	if (!text.ok) return text;
 	const layout = detectTableLayout(text.value);
-	return layout ? parseTable(text.value, layout, currency) : parseList(text.value, currency);
+	if (layout) return parseTable(text.value, layout, currency);
+
+	// Some apps turn the tabs of copied cells into runs of spaces.
+	const tabbedText = text.value.replace(/ {2,}/g, "\t");
+	const tabbedLayout = detectTableLayout(tabbedText);
+	return tabbedLayout?.header
+		? parseTable(tabbedText, tabbedLayout, currency)
+		: parseList(text.value, currency);
 }
 
 function parseTable(

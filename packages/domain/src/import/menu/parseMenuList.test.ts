@@ -25,6 +25,8 @@ describe("an item line", () => {
 		["Combo 1 - 25", "Combo 1 = 25.00"],
 		["Combo 1 SAR 25", "Combo 1 = 25.00"],
 		["Box of 12: 40", "Box of 12 = 40.00"],
+		["Box of 12 / علبة 40", "Box of 12+علبة = 40.00"],
+		["Massage 30 min 120, 60 min 200", "Massage = 30 min 120.00, 60 min 200.00"],
 		["Latte large 15", "Latte large = 15.00"],
 		["Latte: small 12, large 15 SAR", "Latte = Small 12.00, Large 15.00"],
 		["لاتيه صغير ١٢ / كبير ١٥", "لاتيه = Small 12.00, Large 15.00"],
@@ -38,7 +40,8 @@ describe("an item line", () => {
 		"Haircut 50 - 80",
 		"Bridal 1 250",
 		"Open until 11:30",
-		"Massage 30 min 120, 60 min 200",
+		"Latte 20, Tea 5",
+		"Tea 15 - a pot for 2",
 	])("reports %s as ambiguous", (line) => {
 		expect(summarizeMenu(line)).toEqual(["row 1: ambiguousPrice"]);
 	});
@@ -87,6 +90,27 @@ describe("a message", () => {
 			"Teas\nMint\nSAR 5\nKarak\nSAR 6",
 			["Teas > Mint = 5.00", "Teas > Karak = 6.00"],
 		],
+		["a separator before each price", "Teas:\n- Mint, 5", ["Teas > Mint = 5.00"]],
+		[
+			"descriptions between names and prices",
+			"Mint\nGreen tea with fresh mint\nSAR 5",
+			["Mint = 5.00"],
+		],
+		[
+			"translations below the items",
+			"Tea 5\nشاي\nCake 9\nكيك",
+			["Tea+شاي = 5.00", "Cake+كيك = 9.00"],
+		],
+		[
+			"translations above the items",
+			"Tea\nشاي\n5\nCake\nكيك\n9",
+			["Tea+شاي = 5.00", "Cake+كيك = 9.00"],
+		],
+		[
+			"a heading in the other language",
+			"Teas\nكرك 5\nنعناع 6",
+			["Teas > كرك = 5.00", "Teas > نعناع = 6.00"],
+		],
 		["a bulleted item without a price", "- Tea 5\n- Water", ["Tea = 5.00", "Water = null"]],
 		[
 			"a list without prices",
@@ -97,7 +121,7 @@ describe("a message", () => {
 		expect(summarizeMenu(text)).toEqual(expectedSummary);
 	});
 
-	it.each(["Water", "To order call us on 051 234 5678"])(
+	it.each(["Water", "All prices include 15% VAT", "To order call us on 051 234 5678"])(
 		"reports %j between items instead of guessing",
 		(line) => {
 			expect(summarizeMenu(`Tea 5\n${line}\nCake 9`)).toEqual([

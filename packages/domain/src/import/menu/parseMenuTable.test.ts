@@ -2,7 +2,7 @@ import { parseTestMenu, summarizeMenu } from "../test/parseTestMenu";
 import { parseMenuImport } from "./parseMenuImport";
 
 describe("a table with a header", () => {
-	it.each([",", ";", "\t", "|", "،", "؛", " , "])("reads the separator %j", (separator) => {
+	it.each([",", ";", "\t", "|", "،", "؛", " , ", "    "])("reads the separator %j", (separator) => {
 		expect(summarizeMenu(`Name${separator}Price\nTea${separator}5`)).toEqual(["Tea = 5.00"]);
 	});
 
@@ -45,6 +45,16 @@ describe("a table with a header", () => {
 		],
 		["a repeated header and a total", "Name,Price\nTea,5\nName,Price\nTotal,5", ["Tea = 5.00"]],
 		["a column per size", "Name,S,M,Large price\nTea,5,,8", ["Tea = Small 5.00, Large 8.00"]],
+		[
+			"a column per duration",
+			"Service,30 min,60 min\nMassage,120,200",
+			["Massage = 30 min 120.00, 60 min 200.00"],
+		],
+		[
+			"a heading after an empty row",
+			"Name,Price\nTea,5\n\nCakes,\nDate,9",
+			["Tea = 5.00", "Cakes > Date = 9.00"],
+		],
 		["a row per size", "Name,Size,Price\nTea,Cup,5\nTea,Pot,12", ["Tea = Cup 5.00, Pot 12.00"]],
 	])("reads %s", (_description, text, expectedSummary) => {
 		expect(summarizeMenu(text)).toEqual(expectedSummary);

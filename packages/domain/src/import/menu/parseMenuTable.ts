@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit";
 import { EMPTY_LOCALIZED_TEXT, hasLocalizedText } from "../../text";
-import { type Columns, hasColumn } from "./columnHeaders";
+import { type ColumnField, type Columns, hasColumn } from "./columnHeaders";
 import {
 	type ImportedItem,
 	MAX_CELL_LENGTH,
@@ -18,19 +18,21 @@ export function parseMenuTable(
 	columns: Columns,
 	currency: string,
 ): ParsedRow[] {
+	const isLoneNameAt = (index: number): boolean =>
+		!hasColumn(columns, "category") && isLoneNameAbovePrice(rows[index], rows[index + 1], columns);
+	const startsWithHeading = isLoneNameAt(0);
+	// A name alone in its row is an item without a price, unless it follows an empty row or the table starts with a heading.
 	const isHeadingAt = (index: number): boolean =>
-		isHeadingRow(rows[index], rows[index + 1], columns);
-	// A name alone in its row is an item without a price, unless the table starts with such a row.
-	const hasHeadings = !hasColumn(columns, "category") && isHeadingAt(0);
+		(startsWithHeading || rows[index]?.rowNumber !== (rows[index - 1]?.rowNumber ?? 0) + 1) &&
+		isLoneNameAt(index);
 	const parsedRows: ParsedRow[] = [];
 	let category = EMPTY_LOCALIZED_TEXT;
 
 	for (const [index, row] of rows.entries()) {
 		const { rowNumber } = row;
-		const rowText = row.cells.filter(Boolean).join(", ");
 		const structureError = findStructureError(row, columns);
 		if (structureError) {
-			parsedRows.push({ rowNumber, result: rejectRow(structureError, rowText) });
+			parsedRows.push({ rowNumber, result: rejectRow(structureError, formatRow(row)) });
 			continue;
 		}
 		const cells = labelCells(row.cells, columns);
@@ -39,12 +41,12 @@ export function parseMenuTable(
 		const rowCategory = readLocalizedCells(cells, "category");
 		if (hasLocalizedText(rowCategory)) category = rowCategory;
 		const name = readLocalizedCells(cells, "name");
-		if (hasHeadings && isHeadingAt(index)) {
+		if (isHeadingAt(index)) {
 			category = name;
 		} else if (hasLocalizedText(name)) {
 			appendRow(parsedRows, rowNumber, parseTableRow(cells, { category, name }, currency));
 		} else if (!hasOnlyField(cells, "category")) {
-			parsedRows.push({ rowNumber, result: rejectRow("missingName", rowText) });
+			parsedRows.push({ rowNumber, result: rejectRow("missingName", formatRow(row)) });
 		}
 	}
 	return parsedRows;
@@ -61,7 +63,7 @@ function findStructureError(
 	return cells.length > columns.length ? "extraCells" : undefined;
 }
 
-function isHeadingRow(
+function isLoneNameAbovePrice(
 	row: TableRow | undefined,
 	nextRow: TableRow | undefined,
 	columns: Columns,
@@ -74,8 +76,8 @@ function isHeadingRow(
 	);
 }
 
-function hasOnlyField(cells: readonly Cell[], field: Cell["field"]): boolean {
-	return cells.every((cell) => cell.field === field || cell.text === "");
+function hasOnlyField(cells: readonly Cell[], field: ColumnField): boolean {
+	return cells.every((cell) => cell.column.field === field || cell.text === "");
 }
 
 /** Appends `result`, or merges it into the previous row when both are options of one item. */
@@ -110,4 +112,8 @@ function isNextOption(previousItem: ImportedItem, item: ImportedItem): boolean {
 		item.currency === previousItem.currency &&
 		isEqual([item.category, item.name], [previousItem.category, previousItem.name])
 	);
+}
+
+function formatRow({ cells }: TableRow): string {
+	return cells.filter(Boolean).join(", ");
 }

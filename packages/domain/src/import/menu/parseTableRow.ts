@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { parseCalories } from "../../menu";
 import {
 	EMPTY_LOCALIZED_TEXT,
@@ -17,21 +18,20 @@ import type { Column, ColumnField, Columns } from "./columnHeaders";
 import { type ImportedItem, type RowResult, rejectRow, validateImportedItem } from "./importedItem";
 import { parsePriceOptions } from "./priceOptions";
 
-export interface Cell extends Column {
+export interface Cell {
+	column: Column;
 	text: string;
 }
 
 export function labelCells(cells: readonly string[], columns: Columns): Cell[] {
-	return columns.flatMap((column, index) =>
-		column ? [{ ...column, text: cells[index] ?? "" }] : [],
-	);
+	return compact(columns.map((column, index) => column && { column, text: cells[index] ?? "" }));
 }
 
 /** Combines the cells of `field` into one text per language slot. */
 export function readLocalizedCells(cells: readonly Cell[], field: ColumnField): LocalizedText {
-	const filledCells = cells.filter((cell) => cell.field === field && cell.text !== "");
-	const readSlot = (language: Cell["language"]): string =>
-		filledCells.find((cell) => cell.language === language)?.text ?? "";
+	const filledCells = cells.filter((cell) => cell.column.field === field && cell.text !== "");
+	const readSlot = (language: Column["language"]): string =>
+		filledCells.find((cell) => cell.column.language === language)?.text ?? "";
 	const labelledText = { en: readSlot("en"), ar: readSlot("ar") };
 	// An exported row has its text in the slots that the owner chose.
 	const isSwapped =
@@ -39,7 +39,7 @@ export function readLocalizedCells(cells: readonly Cell[], field: ColumnField): 
 		!hasArabicLetters(labelledText.ar) &&
 		readCell(cells, "id") === "";
 	const { en, ar } = filledCells
-		.filter(({ language }) => language === undefined)
+		.filter(({ column }) => column.language === undefined)
 		.map(({ text }) => splitByScript(text))
 		.reduce(addTranslation, isSwapped ? swapSlots(labelledText) : labelledText);
 	return field === "description" ? { en, ar } : { en: joinLines(en), ar: joinLines(ar) };
@@ -78,7 +78,8 @@ function parsePriceCells(
 	cells: readonly Cell[],
 	defaultCurrency: string,
 ): RowResult<Pick<ImportedItem, "price" | "priceOptions" | "currency">> {
-	const headerCurrencyName = cells.find((cell) => cell.currencyName)?.currencyName ?? "";
+	const headerCurrencyName =
+		cells.find((cell) => cell.column.currencyName)?.column.currencyName ?? "";
 	const currency = parseCurrencyCell(
 		readCell(cells, "currency") || headerCurrencyName,
 		defaultCurrency,
@@ -87,7 +88,7 @@ function parsePriceCells(
 	const price = parsePriceCell(readCell(cells, "price"), currency.value);
 	if (!price.ok) return price;
 
-	const optionCells = cells.filter(({ field }) => field === "optionPrice");
+	const optionCells = cells.filter(({ column }) => column.field === "optionPrice");
 	const rowOptionName =
 		optionCells.length === 0 ? readOptionName(cells, undefined) : EMPTY_LOCALIZED_TEXT;
 	// With a "Size" column, each row is one option of its item.
@@ -103,7 +104,7 @@ function parsePriceCells(
 	}
 	const options = parsePriceOptions(
 		optionCells.map((cell) => ({
-			name: cell.sizeName ?? readOptionName(cells, cell.optionNumber),
+			name: cell.column.sizeName ?? readOptionName(cells, cell.column.optionNumber),
 			priceText: cell.text,
 		})),
 		price.value.currency,
@@ -116,7 +117,7 @@ function parsePriceCells(
 
 function readOptionName(cells: readonly Cell[], optionNumber: string | undefined): LocalizedText {
 	const optionCells = cells.filter(
-		(cell) => cell.field !== "optionName" || cell.optionNumber === optionNumber,
+		(cell) => cell.column.field !== "optionName" || cell.column.optionNumber === optionNumber,
 	);
 	return readLocalizedCells(optionCells, "optionName");
 }
@@ -133,7 +134,7 @@ function swapSlots({ en, ar }: LocalizedText): LocalizedText {
 }
 
 function readCell(cells: readonly Cell[], field: ColumnField): string {
-	return cells.find((cell) => cell.field === field)?.text ?? "";
+	return cells.find((cell) => cell.column.field === field)?.text ?? "";
 }
 
 function joinLines(text: string): string {

@@ -1,5 +1,5 @@
 import type { PriceOption } from "../../page";
-import type { LocalizedText } from "../../text";
+import { type LocalizedText, normalizeDigits } from "../../text";
 import { createSynonymLookup } from "../comparisonKey";
 import { parsePriceCell } from "./cellValues";
 import { type RowResult, rejectRow } from "./importedItem";
@@ -26,13 +26,21 @@ const findSize = createSynonymLookup<keyof typeof SIZE_NAMES>({
 	iced: "iced, cold, بارد",
 });
 
+const DURATION_PATTERN = /^(\d{1,3}) ?(?:mins?|minutes|دقيق[ةه]|دقائق)$/i;
+
 export interface OptionText {
 	name: LocalizedText;
 	priceText: string;
 }
 
-/** Returns the name in both languages of a common price option such as "L" or "صغير". */
+/** Returns the name in both languages of a common price option such as "L", "صغير" or "30 min". */
 export function findSizeName(text: string): LocalizedText | undefined {
+	const minuteCount = Number(DURATION_PATTERN.exec(normalizeDigits(text))?.[1]);
+	if (minuteCount)
+		return {
+			en: `${minuteCount} min`,
+			ar: `${minuteCount} ${minuteCount <= 10 ? "دقائق" : "دقيقة"}`,
+		};
 	const size = findSize(text);
 	return size && SIZE_NAMES[size];
 }

@@ -1,4 +1,5 @@
 import { compact, maxBy } from "es-toolkit";
+import { parseChatLine } from "../chatLines";
 import { type Columns, hasColumn, parseColumnHeaders } from "./columnHeaders";
 import { countFilledCells, isPricedRow, readTableRows, type TableRow } from "./tableRows";
 
@@ -55,6 +56,13 @@ function countKnownColumns(header: TableHeader | undefined): number {
 
 /** Whether most rows that have a number hold it in a cell of its own. */
 function hasPriceColumn(rows: readonly TableRow[], delimiter: string): boolean {
+	// Bullets and "Drinks:" headings mark a message, even one with a separator before each price.
+	const isMessage = rows.some(
+		({ cells: [firstCell = "", secondCell] }) =>
+			/\p{L}/u.test(firstCell) &&
+			(secondCell === undefined ? firstCell.endsWith(":") : parseChatLine(firstCell).hasBullet),
+	);
+	if (isMessage && delimiter !== "\t") return false;
 	const numericRows = rows.filter(({ cells }) => /\p{Nd}/u.test(cells.join("")));
 	const pricedRows = numericRows.filter(isPricedRow);
 	return (
