@@ -22,26 +22,31 @@ export function ToastOverlay(): ReactNode {
 	const { message } = useToastStore();
 	return (
 		message !== null && (
-			<View style={styles.toast}>
-				<Text role="status" align="center" style={styles.message}>
-					{message}
-				</Text>
+			<View style={styles.container}>
+				<View style={styles.toast}>
+					<Text role="status" align="center" style={styles.message}>
+						{message}
+					</Text>
+				</View>
 			</View>
 		)
 	);
 }
 
 const styles = StyleSheet.create({
-	toast: {
+	container: {
 		position: "absolute",
 		bottom: 110,
-		alignSelf: "center",
+		width: "100%",
+		alignItems: "center",
+		pointerEvents: "none",
+	},
+	toast: {
 		maxWidth: "86%",
 		paddingHorizontal: 18,
 		paddingVertical: 11,
 		borderRadius: 22,
 		backgroundColor: "#383C3B",
-		pointerEvents: "none",
 	},
 	message: { color: "#FFFFFF" },
 });
