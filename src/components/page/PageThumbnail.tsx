@@ -33,9 +33,12 @@ export function PageThumbnail({
 }: PageThumbnailProps): ReactNode {
 	const now = useCurrentMinute();
 	const design = createPageDesign(resolvePageTheme(content.page));
-	const frameStyle = {
+	const frameStyle: ViewStyle = {
 		borderRadius: width * CORNER_RADIUS_RATIO,
 		backgroundColor: design.colors.background,
+		outlineWidth: 1,
+		outlineStyle: "solid",
+		outlineColor: design.colors.border,
 	};
 	return (
 		<ScaledView width={width} height={height} layoutWidth={PAGE_WIDTH} style={[frameStyle, style]}>

@@ -12,6 +12,7 @@ import {
 } from "@wijha/page-renderer";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { RADII } from "@/theme";
 import { BlockIcon } from "../BlockIcon";
 import { usePageDesign } from "../PageDesignContext";
 import { PageDesignText } from "../PageDesignText";
@@ -98,7 +99,9 @@ function EmptyPageNotice({ language }: { language: Language }): ReactNode {
 	const { colors } = usePageDesign();
 	return (
 		<ThumbnailSurface shape="card" style={styles.emptyNotice}>
-			<BlockIcon name="custom" size={22} color={colors.textSecondary} />
+			<View style={[styles.emptyIcon, { backgroundColor: colors.backgroundTint }]}>
+				<BlockIcon name="custom" size={22} color={colors.textAccent} />
+			</View>
 			<PageDesignText
 				{...resolveLocalizedText(PAGE_STRINGS.emptyPage, language)}
 				fontSize={16}
@@ -127,8 +130,6 @@ const styles = StyleSheet.create({
 		marginTop: 20,
 		paddingHorizontal: 20,
 		paddingVertical: 32,
-		borderWidth: 1.5,
-		borderStyle: "dashed",
-		backgroundColor: "transparent",
 	},
+	emptyIcon: { padding: 14, borderRadius: RADII.full },
 });

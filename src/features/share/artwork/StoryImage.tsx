@@ -1,22 +1,21 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { Avatar } from "@/components/page/Avatar";
 import { usePageDesign } from "@/components/page/PageDesignContext";
+import { ArtworkAvatar } from "./ArtworkAvatar";
 import { ArtworkQrTile } from "./ArtworkQrTile";
 import { ArtworkCaptions, ArtworkNames, ArtworkUrl } from "./ArtworkText";
 import type { ArtworkPartProps } from "./artworkSubject";
 import { StarPattern } from "./StarPattern";
 
 const HEIGHT = 178;
-/** Story viewers draw their own controls over about 250 px at the top and at the bottom. */
-const SAFE_INSET = 23;
+/** Story viewers draw their own controls over the top 250 px, and a reply field over the bottom. */
+const SAFE_INSETS = { top: 23, bottom: 16 };
 /** A story is read on a phone screen, which is narrower than the printed card. */
 const TEXT_SCALE = 1.15;
 
 export function StoryImage({ subject, unit }: ArtworkPartProps): ReactNode {
-	const { theme, colors } = usePageDesign();
-	const { page } = subject;
+	const { colors } = usePageDesign();
 	const textUnit = unit * TEXT_SCALE;
 	return (
 		<>
@@ -32,16 +31,13 @@ export function StoryImage({ subject, unit }: ArtworkPartProps): ReactNode {
 					/>
 				</Svg>
 			</View>
-			<View style={[styles.content, { paddingTop: SAFE_INSET * unit, paddingBottom: 16 * unit }]}>
-				<View
-					style={{
-						padding: 1.6 * unit,
-						borderRadius: 14 * unit,
-						backgroundColor: colors.background,
-					}}
-				>
-					<Avatar page={page} theme={theme} language={page.defaultLang} size={23 * unit} />
-				</View>
+			<View
+				style={[
+					styles.content,
+					{ paddingTop: SAFE_INSETS.top * unit, paddingBottom: SAFE_INSETS.bottom * unit },
+				]}
+			>
+				<ArtworkAvatar subject={subject} unit={unit} size={23} />
 				<ArtworkNames subject={subject} unit={textUnit} />
 				<ArtworkQrTile value={subject.qrUrl} size={64 * unit} />
 				<View>

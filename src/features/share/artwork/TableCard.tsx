@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { Avatar } from "@/components/page/Avatar";
 import { usePageDesign } from "@/components/page/PageDesignContext";
+import { ArtworkAvatar } from "./ArtworkAvatar";
 import { ArtworkQrTile } from "./ArtworkQrTile";
 import { ArtworkCaptions, ArtworkNames, ArtworkUrl } from "./ArtworkText";
 import type { ArtworkPartProps } from "./artworkSubject";
@@ -13,8 +13,7 @@ const HEIGHT = 141;
 const FRAME_WIDTH = 6;
 
 export function TableCard({ subject, unit }: ArtworkPartProps): ReactNode {
-	const { theme, colors } = usePageDesign();
-	const { page } = subject;
+	const { colors } = usePageDesign();
 	return (
 		<>
 			<View style={StyleSheet.absoluteFill}>
@@ -29,8 +28,8 @@ export function TableCard({ subject, unit }: ArtworkPartProps): ReactNode {
 					/>
 				</Svg>
 			</View>
-			<View style={[styles.content, { paddingTop: 13 * unit, paddingBottom: 11 * unit }]}>
-				<Avatar page={page} theme={theme} language={page.defaultLang} size={16 * unit} />
+			<View style={[styles.content, { paddingTop: 12 * unit, paddingBottom: 11 * unit }]}>
+				<ArtworkAvatar subject={subject} unit={unit} size={15} />
 				<ArtworkNames subject={subject} unit={unit} />
 				<ArtworkQrTile value={subject.qrUrl} size={58 * unit} />
 				<View>

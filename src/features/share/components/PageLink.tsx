@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		gap: 4,
 		minHeight: SIZES.touchTarget,
+		paddingVertical: 8,
 	},
 	url: { flexShrink: 1, minWidth: 0 },
 });

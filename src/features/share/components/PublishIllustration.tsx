@@ -10,6 +10,11 @@ import { useServices } from "@/services/services";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { createThemedStyles, RADII } from "@/theme";
 
+/** The approximate height of the header, text and buttons around the illustration. */
+const SURROUNDING_HEIGHT = 520;
+const MIN_HEIGHT = 170;
+const MAX_HEIGHT = 340;
+
 /** The owner's page with a QR code in its colour. Without a handle the code opens Wijha's home page. */
 export function PublishIllustration({ handle }: { handle?: string }): ReactNode {
 	const styles = useStyles();
@@ -17,7 +22,7 @@ export function PublishIllustration({ handle }: { handle?: string }): ReactNode 
 	const content = usePublicContent();
 	const { accentColor } = usePageTheme();
 	const language = useSettingsStore((settings) => settings.editingLanguage);
-	const height = clamp(useWindowDimensions().height - 520, 170, 340);
+	const height = clamp(useWindowDimensions().height - SURROUNDING_HEIGHT, MIN_HEIGHT, MAX_HEIGHT);
 	return (
 		<View aria-hidden style={[styles.illustration, { paddingEnd: height * 0.2 }]}>
 			<PageThumbnail

@@ -2,6 +2,7 @@ import type { Language, PageContent } from "@wijha/domain";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { I18nManager, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ColorPicker, { HueSlider, Panel1 } from "reanimated-color-picker";
 import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/sheets/FormSheet";
@@ -11,7 +12,9 @@ import type { ColorFieldName } from "../customTheme";
 import { parseHexColor } from "../parseHexColor";
 import { MiniPreview } from "./MiniPreview";
 
-const COMPACT_WINDOW_HEIGHT = 740;
+/** The approximate height of the header, hue slider, field with its error, and footer. */
+const CONTROLS_HEIGHT = 400;
+const MIN_FREE_HEIGHT = 220;
 
 interface ColorSheetProps {
 	fieldName: ColorFieldName;
@@ -33,7 +36,11 @@ export function ColorSheet({
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const windowHeight = useWindowDimensions().height;
-	const previewHeight = windowHeight * (windowHeight < COMPACT_WINDOW_HEIGHT ? 0.26 : 0.34);
+	const insets = useSafeAreaInsets();
+	const freeHeight = Math.max(
+		windowHeight - insets.top - insets.bottom - CONTROLS_HEIGHT,
+		MIN_FREE_HEIGHT,
+	);
 	const [input, setInput] = useState(initialColor);
 	const [hasError, setHasError] = useState(false);
 	/** The last valid value of `input`. */
@@ -72,7 +79,7 @@ export function ColorSheet({
 			<MiniPreview
 				content={{ ...content, page: { ...content.page, [fieldName]: color } }}
 				language={language}
-				height={previewHeight}
+				height={freeHeight * 0.62}
 			/>
 			{/* The picker positions its thumbs by the device's direction, whatever the direction of its parent. */}
 			<DirectionScope direction={I18nManager.isRTL ? "rtl" : "ltr"}>
@@ -90,7 +97,7 @@ export function ColorSheet({
 					<Panel1
 						accessibilityLabel={t("theme.colors.shade")}
 						accessibilityHint={t("theme.colors.shadeHint")}
-						style={{ height: windowHeight * 0.19, borderRadius: RADII.control }}
+						style={{ height: Math.round(freeHeight * 0.38), borderRadius: RADII.control }}
 					/>
 					<HueSlider
 						accessibilityLabel={t("theme.colors.hue")}

@@ -1,6 +1,7 @@
 import { ARABIC_FONT_IDS, LATIN_FONT_IDS, type Language } from "@wijha/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useLayoutDirection } from "@/theme";
 import type { CustomValues } from "../customTheme";
 import type { ThemeEditor } from "../hooks/useThemeEditor";
 import { FontPicker } from "./FontPicker";
@@ -16,6 +17,8 @@ export function FontsPanel({
 	onPreviewLanguageChange,
 }: FontsPanelProps): ReactNode {
 	const { displayName } = content.page;
+	// Each layout direction starts with the column of its own script.
+	const flexDirection = useLayoutDirection() === "rtl" ? "row-reverse" : "row";
 
 	function selectFont(language: Language, values: CustomValues): void {
 		selectCustomValues(values);
@@ -23,7 +26,7 @@ export function FontsPanel({
 	}
 
 	return (
-		<View style={{ flexDirection: "row", gap: 8 }}>
+		<View style={{ flexDirection, gap: 8 }}>
 			<FontPicker
 				language="en"
 				fontIds={LATIN_FONT_IDS}
