@@ -13,7 +13,7 @@ const compressGzip = promisify(gzip);
 
 /** A cacheable HTML response, compressed once. */
 export interface EncodedDocument {
-	headers: Record<string, string>;
+	headers: Map<string, string>;
 	bodies: Record<"br" | "gzip", Buffer>;
 }
 
@@ -25,17 +25,15 @@ export async function encodeDocument(document: RenderedDocument): Promise<Encode
 		compressBrotli(body, { params: { [constants.BROTLI_PARAM_QUALITY]: quality } }),
 		compressGzip(body),
 	]);
-	return {
-		headers: {
-			...buildDocumentHeaders(document),
-			// The browser revalidates on every visit, so an edit or a suspension is never hidden by its cache.
-			"Cache-Control": "no-cache",
-			// Weak, because one tag covers every content encoding.
-			ETag: `W/"${computeHash(document.html).slice(0, 16)}"`,
-			Vary: "Accept-Encoding, Accept-Language",
-		},
-		bodies: { br: brotliBody, gzip: gzipBody },
+	const headers = {
+		...buildDocumentHeaders(document),
+		// The browser revalidates on every visit, so an edit or a suspension is never hidden by its cache.
+		"Cache-Control": "no-cache",
+		// Weak, because one tag covers every content encoding.
+		ETag: `W/"${computeHash(document.html).slice(0, 16)}"`,
+		Vary: "Accept-Encoding, Accept-Language",
 	};
+	return { headers: new Map(Object.entries(headers)), bodies: { br: brotliBody, gzip: gzipBody } };
 }
 
 /** Sends `document` in the best encoding that the client accepts, or 304 when the client has it. */
@@ -44,7 +42,7 @@ export function sendEncodedDocument(
 	response: Response,
 	{ headers, bodies }: EncodedDocument,
 ): void {
-	response.set(headers);
+	response.setHeaders(headers);
 	if (request.fresh) {
 		response.status(304).end();
 		return;

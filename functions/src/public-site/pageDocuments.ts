@@ -37,10 +37,11 @@ export function createPageDocumentLoader(
 		},
 	});
 
-	return (variant) => {
+	return async (variant) => {
 		const key = `${variant.page.version}:${variant.language}`;
-		const expiresAtMs = cache.peek(key)?.expiresAtMs ?? Infinity;
-		if (expiresAtMs <= dependencies.getCurrentTime().getTime()) cache.delete(key);
+		const document = cache.get(key);
+		if (document && dependencies.getCurrentTime().getTime() < document.expiresAtMs) return document;
+		if (document) cache.delete(key);
 		return cache.forceFetch(key, { context: variant });
 	};
 }

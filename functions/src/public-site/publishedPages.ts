@@ -68,8 +68,13 @@ export function createPublishedPages(dependencies: Dependencies): PublishedPages
 		async findByHandle(input) {
 			const handle = parseHandle(input);
 			if (!handle.ok) return undefined;
-			const { record } = await lookupCache.forceFetch(handle.value);
-			return record && pageCache.forceFetch(record.version, { context: record });
+			// functions-framework's async hooks make each promise costly, so a cache hit uses the synchronous `get`.
+			const { record } =
+				lookupCache.get(handle.value) ?? (await lookupCache.forceFetch(handle.value));
+			if (!record) return undefined;
+			return (
+				pageCache.get(record.version) ?? pageCache.forceFetch(record.version, { context: record })
+			);
 		},
 	};
 }

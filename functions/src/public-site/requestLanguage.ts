@@ -4,14 +4,14 @@ import type { Request } from "express";
 /** Returns the `lang` parameter, then the browser's first language when it is Arabic or English, then defaultLanguage. */
 export function getRequestLanguage(request: Request, defaultLanguage: Language = "en"): Language {
 	return (
-		parseLanguageTag(request.query.lang) ??
-		parseLanguageTag(request.acceptsLanguages()[0]) ??
+		parseFirstLanguage(request.query.lang) ??
+		parseFirstLanguage(request.headers["accept-language"]) ??
 		defaultLanguage
 	);
 }
 
-function parseLanguageTag(tag: unknown): Language | undefined {
-	if (typeof tag !== "string") return undefined;
-	const [primarySubtag] = tag.toLowerCase().split("-");
+function parseFirstLanguage(tags: unknown): Language | undefined {
+	if (typeof tags !== "string") return undefined;
+	const [primarySubtag] = tags.toLowerCase().split(/[^a-z]/, 1);
 	return LANGUAGES.find((language) => language === primarySubtag);
 }

@@ -32,8 +32,7 @@ export function createSiteHandler(
 	const serviceUnavailableDocument = renderErrorDocument("serviceUnavailable", publicBaseUrl);
 	return (request, response) =>
 		router(request, response, (error?: unknown) => {
-			// The router reports malformed percent-encoding in a path as a URIError.
-			if (!error || error instanceof URIError) {
+			if (!error) {
 				sendUncachedDocument(response, 404, notFoundDocument);
 				return;
 			}

@@ -5,7 +5,7 @@ import type { Report } from "./submitReport";
 
 const MAX_LISTED_REPORTS = 200;
 
-export type ModerationAction = "suspend" | "restore";
+type ModerationAction = "suspend" | "restore";
 
 /** Lists the latest reports, newest first. */
 export async function listReports(firestore: Firestore): Promise<Omit<Report, "expiresAt">[]> {

@@ -48,7 +48,7 @@ const STRINGS = {
 } satisfies Record<string, LocalizedText>;
 
 /** A refused submission, which the form shows again with its error. */
-export interface RefusedReport {
+interface RefusedReport {
 	reason: ReportReason | undefined;
 	details: string;
 	error: ReportError;

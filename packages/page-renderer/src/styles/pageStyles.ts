@@ -1,5 +1,5 @@
 export const PAGE_STYLES = `
-	header { position: relative; padding: 48px 0 8px; text-align: center; }
+	header { position: relative; padding: 3rem 0 8px; text-align: center; }
 	.toolbar { position: absolute; top: 16px; width: 100%; }
 	.toolbar [lang] { font-family: inherit; }
 	.avatar {
@@ -66,7 +66,7 @@ export const PAGE_STYLES = `
 		transform: translateX(-50%);
 	}
 	@media (scripting: none) { #share { display: none; } }
-	@media (max-width: 374px) { header { padding-top: 68px; } }
+	@media (max-width: 23.4em) { header { padding-top: 4.25rem; } }
 	@media (min-width: 700px) { header { margin-top: 24px; } }
 `;
 
