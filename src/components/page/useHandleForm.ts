@@ -1,7 +1,7 @@
 import { useForm, useSelector } from "@tanstack/react-form";
 import { skipToken, useMutation, useQuery } from "@tanstack/react-query";
 import { type HandleClaimError, parseHandle } from "@wijha/domain";
-import { delay, kebabCase } from "es-toolkit";
+import { deburr, delay, kebabCase } from "es-toolkit";
 import { playHaptic } from "@/lib/haptics";
 import { getRequestErrorReason, type RequestErrorReason } from "@/services/requestErrors";
 import { useServices } from "@/services/services";
@@ -100,6 +100,6 @@ export function useHandleForm(onClaimed?: (handle: string) => void): HandleForm 
 
 /** Returns the handle form of `name`, or an empty string when that is not a valid handle. */
 function suggestHandle(name: string): string {
-	const handle = parseHandle(kebabCase(name.replace(/['’]/g, "")));
+	const handle = parseHandle(kebabCase(deburr(name).replace(/['’]/g, "")));
 	return handle.ok ? handle.value : "";
 }

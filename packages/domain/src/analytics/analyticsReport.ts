@@ -66,6 +66,10 @@ export function buildAnalyticsReport(
 	};
 }
 
+export function hasEvents({ views, clicks }: EventCounts): boolean {
+	return views + clicks > 0;
+}
+
 /** Sums `days` per calendar month. Each result is dated the first of its month. */
 export function sumCountsByMonth(days: readonly DatedCounts[]): DatedCounts[] {
 	const daysByMonth = groupBy(days, ({ date }) => date.slice(0, "YYYY-MM".length));

@@ -1,5 +1,5 @@
 import { INPUT_CASES } from "../test";
-import { calculateClickThroughRate, calculatePercentChange } from "./rates";
+import { calculateClickThroughRate, calculatePeriodChanges } from "./rates";
 
 describe("calculateClickThroughRate", () => {
 	it.each(INPUT_CASES.clickThroughRates)(
@@ -10,16 +10,27 @@ describe("calculateClickThroughRate", () => {
 	);
 });
 
-describe("calculatePercentChange", () => {
-	it.each([
-		{ count: 118, previousCount: 100, expectedChange: 18 },
-		{ count: 2, previousCount: 3, expectedChange: -33.3 },
-		{ count: 0, previousCount: 5, expectedChange: -100 },
-		{ count: 5, previousCount: 5, expectedChange: 0 },
-		{ count: 5, previousCount: 0, expectedChange: undefined },
-	])("returns $expectedChange from $previousCount to $count", (testCase) => {
-		expect(calculatePercentChange(testCase.count, testCase.previousCount)).toBe(
-			testCase.expectedChange,
-		);
+describe("calculatePeriodChanges", () => {
+	const totals = { views: 120, clicks: 40 };
+
+	it("returns counts in percent and the click rate in percentage points", () => {
+		const previousTotals = { views: 100, clicks: 60 };
+		expect(calculatePeriodChanges({ totals, previousTotals })).toEqual({
+			views: 20,
+			clicks: -33.3,
+			clickRate: -26.7,
+		});
 	});
+
+	it("returns no change in clicks when the previous period had none", () => {
+		const previousTotals = { views: 100, clicks: 0 };
+		expect(calculatePeriodChanges({ totals, previousTotals }).clicks).toBeUndefined();
+	});
+
+	it.each([null, { views: 0, clicks: 0 }])(
+		"returns no changes for previousTotals %j",
+		(previousTotals) => {
+			expect(calculatePeriodChanges({ totals, previousTotals })).toEqual({});
+		},
+	);
 });

@@ -1,4 +1,16 @@
 import BigNumber from "bignumber.js";
+import { round } from "es-toolkit";
+import type { AnalyticsReport } from "./analyticsReport";
+
+/** A value is undefined when the previous period gives nothing to compare with. */
+export interface PeriodChanges {
+	/** In percent. */
+	views?: number;
+	/** In percent. */
+	clicks?: number;
+	/** In percentage points. */
+	clickRate?: number;
+}
 
 /** Returns part ÷ total × 100, rounded half up to 1 decimal, or 0 when `total` is 0. */
 export function calculatePercentage(part: number, total: number): number {
@@ -16,8 +28,21 @@ export function calculateClickThroughRate(clickCount: number, viewCount: number)
 	return calculatePercentage(clickCount, viewCount);
 }
 
-/** Returns the change in percent, or undefined when previousCount is 0. */
-export function calculatePercentChange(count: number, previousCount: number): number | undefined {
+export function calculatePeriodChanges({
+	totals,
+	previousTotals,
+}: Pick<AnalyticsReport, "totals" | "previousTotals">): PeriodChanges {
+	if (!previousTotals || previousTotals.views === 0) return {};
+	const clickRate = calculateClickThroughRate(totals.clicks, totals.views);
+	const previousClickRate = calculateClickThroughRate(previousTotals.clicks, previousTotals.views);
+	return {
+		views: calculatePercentChange(totals.views, previousTotals.views),
+		clicks: calculatePercentChange(totals.clicks, previousTotals.clicks),
+		clickRate: round(clickRate - previousClickRate, 1),
+	};
+}
+
+function calculatePercentChange(count: number, previousCount: number): number | undefined {
 	return previousCount === 0
 		? undefined
 		: calculatePercentage(count - previousCount, previousCount);
