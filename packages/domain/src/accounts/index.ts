@@ -1,3 +1,4 @@
+export * from "./accountDeletion";
 export * from "./credentials";
 export * from "./signInCode";
 export * from "./userSchema";
