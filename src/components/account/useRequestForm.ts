@@ -21,7 +21,7 @@ type Form<Values, None extends undefined = undefined> = ReactFormExtendedApi<
 interface RequestFormOptions<Values> {
 	defaultValues: Values;
 	sendRequest(values: Values): Promise<unknown>;
-	onSuccess?(): void;
+	onSuccess?(values: Values): void;
 }
 
 interface RequestForm<Values> {
@@ -41,10 +41,8 @@ export function useRequestForm<Values>({
 }: RequestFormOptions<Values>): RequestForm<Values> {
 	const { mutate, reset, isPending, error } = useMutation({
 		mutationFn: sendRequest,
-		onSuccess,
+		onSuccess: (_response, values) => onSuccess?.(values),
 		onError: () => playHaptic("error"),
-		// The values include passwords, which must not stay in the mutation cache.
-		gcTime: 0,
 	});
 	const form: Form<Values> = useForm({
 		defaultValues,

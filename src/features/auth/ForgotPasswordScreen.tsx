@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Scaffold } from "@/components/page/Scaffold";
+import type { StackScreenProps } from "@/lib/routes";
+import { CodeSignInFlow } from "./components/CodeSignInFlow";
 
-export function ForgotPasswordScreen(): ReactNode {
-	return <Scaffold title="ForgotPassword" />;
+export function ForgotPasswordScreen({ route }: StackScreenProps<"ForgotPassword">): ReactNode {
+	return <CodeSignInFlow purpose="resetPassword" initialEmail={route.params.email} />;
 }

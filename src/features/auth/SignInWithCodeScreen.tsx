@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Scaffold } from "@/components/page/Scaffold";
+import type { StackScreenProps } from "@/lib/routes";
+import { CodeSignInFlow } from "./components/CodeSignInFlow";
 
-export function SignInWithCodeScreen(): ReactNode {
-	return <Scaffold title="SignInWithCode" />;
+export function SignInWithCodeScreen({ route }: StackScreenProps<"SignInWithCode">): ReactNode {
+	return <CodeSignInFlow purpose="signIn" initialEmail={route.params.email} />;
 }

@@ -2,7 +2,7 @@ import { getOtherLanguage } from "@wijha/domain";
 import Languages from "lucide-react-native/icons/languages";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppIcon } from "@/components/account/AppIcon";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
@@ -12,10 +12,16 @@ import { Text } from "@/components/ui/Text";
 import type { StackScreenProps } from "@/lib/routes";
 import { enterGuestMode } from "@/stores/session";
 import { setAppLanguage, useSettingsStore } from "@/stores/settingsStore";
+import { WelcomeIllustration } from "./components/WelcomeIllustration";
+
+/** Below this width the headline would take a third line from the illustration. */
+const MIN_LARGE_TITLE_WIDTH = 370;
 
 export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): ReactNode {
 	const { t } = useTranslation();
-	const otherLanguage = useSettingsStore((settings) => getOtherLanguage(settings.appLanguage));
+	const language = useSettingsStore((settings) => settings.appLanguage);
+	const otherLanguage = getOtherLanguage(language);
+	const titleVariant = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH ? "metric" : "title";
 	return (
 		<Screen>
 			<ScrollBody>
@@ -30,9 +36,9 @@ export function WelcomeScreen({ navigation }: StackScreenProps<"Welcome">): Reac
 						onPress={() => setAppLanguage(otherLanguage)}
 					/>
 				</View>
-				<View style={{ flex: 1 }} />
+				<WelcomeIllustration language={language} />
 				<View style={styles.introduction}>
-					<Text role="heading" variant="title" align="center">
+					<Text role="heading" variant={titleVariant} align="center">
 						{t("auth.welcome.title")}
 					</Text>
 					<Text color="textSecondary" align="center" style={styles.message}>

@@ -15,6 +15,9 @@ import { leaveGuestMode } from "@/stores/session";
 import { AboutSection } from "./components/AboutSection";
 import { AccountCard } from "./components/AccountCard";
 import { AppVersion } from "./components/AppVersion";
+import { ChangePasswordRow } from "./components/ChangePasswordRow";
+import { DeleteAccountRow } from "./components/DeleteAccountRow";
+import { ExportDataRow } from "./components/ExportDataRow";
 import { GuestCard } from "./components/GuestCard";
 import { PreferenceSections } from "./components/PreferenceSections";
 import { SignOutRow } from "./components/SignOutRow";
@@ -37,15 +40,18 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
 						<Row
 							icon={Gem}
 							title={t("settings.plan")}
-							value={t(`settings.planNames.${plan}`)}
+							value={t(`plans.names.${plan}`)}
 							onPress={() => navigation.navigate("Plans")}
 						/>
+						{account && <ChangePasswordRow email={account.email} />}
+						<ExportDataRow />
 					</RowGroup>
 				</Section>
 				<AboutSection />
 				{account ? (
 					<RowGroup>
 						<SignOutRow />
+						<DeleteAccountRow uid={account.uid} email={account.email} />
 					</RowGroup>
 				) : (
 					<RowGroup>

@@ -6,36 +6,39 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SIZES } from "@/theme";
 
-const LEGAL_ROUTES = ["terms", "privacy"] as const;
-
 export function TermsNotice(): ReactNode {
 	const { t } = useTranslation();
-	const openSitePage = useOpenSitePage();
 	return (
 		<View style={styles.notice}>
 			<Text variant="caption" color="textSecondary" align="center">
 				{t("auth.createAccount.agreement")}
 			</Text>
 			<View style={styles.links}>
-				{LEGAL_ROUTES.map((route) => (
-					<Touchable
-						key={route}
-						role="link"
-						onPress={() => openSitePage(route)}
-						style={styles.link}
-					>
-						<Text variant="captionMedium" color="accent">
-							{t(`auth.createAccount.${route}`)}
-						</Text>
-					</Touchable>
-				))}
+				<LegalLink route="terms" />
+				<Text variant="caption" color="textSecondary">
+					{t("auth.createAccount.and")}
+				</Text>
+				<LegalLink route="privacy" />
 			</View>
 		</View>
 	);
 }
 
+function LegalLink({ route }: { route: "terms" | "privacy" }): ReactNode {
+	const { t } = useTranslation();
+	const openSitePage = useOpenSitePage();
+	return (
+		<Touchable role="link" onPress={() => openSitePage(route)} style={styles.link}>
+			<Text variant="captionMedium" color="accent">
+				{t(`auth.createAccount.${route}`)}
+			</Text>
+		</Touchable>
+	);
+}
+
 const styles = StyleSheet.create({
-	notice: { marginTop: "auto", marginBottom: -SIZES.screenMargin },
-	links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 18 },
-	link: { minHeight: SIZES.touchTarget, paddingTop: 6 },
+	// The links' touch targets extend below their text and replace the body's bottom padding.
+	notice: { gap: 2, marginTop: "auto", marginBottom: -SIZES.screenMargin },
+	links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 4 },
+	link: { minHeight: SIZES.touchTarget },
 });
