@@ -25,3 +25,8 @@ export function buildQrUrl(publicBaseUrl: string, handle: string): string {
 export function buildSiteUrl(publicBaseUrl: string, route: SiteRoute, language: Language): string {
 	return `${publicBaseUrl}/${route}?lang=${language}`;
 }
+
+/** The page's URL as people read it, without the scheme. */
+export function formatPageAddress(publicBaseUrl: string, handle: string): string {
+	return buildPageUrl(publicBaseUrl, handle).replace(/^https?:\/\//, "");
+}
