@@ -50,7 +50,7 @@ defineScreenshotFlow("editor of a cafe", async ({ page, t, captureScreen }) => {
 	const box = await handle.boundingBox();
 	await handle.hover();
 	await page.mouse.down();
-	await page.mouse.move(box.x, box.y + 60, { steps: 3 });
+	await page.mouse.move(box.x, box.y + 125, { steps: 3 });
 	await captureScreen("editor-drag");
 	await page.mouse.up();
 

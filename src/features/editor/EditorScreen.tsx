@@ -1,11 +1,12 @@
-import type { LinkBlock, SectionBlock } from "@wijha/domain";
+import { getTextDirection, type LinkBlock, type SectionBlock } from "@wijha/domain";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { EditingLanguageToggle } from "@/components/page/EditingLanguageToggle";
 import { PageLoadBoundary } from "@/components/page/PageLoadBoundary";
 import { Screen } from "@/components/ui/Screen";
 import { SkeletonBlock } from "@/components/ui/Skeleton";
-import { RADII, SIZES } from "@/theme";
+import { useSettingsStore } from "@/stores/settingsStore";
+import { DirectionScope, RADII, SIZES } from "@/theme";
 import { BLOCK_ROW_HEIGHT, BlockList } from "./blocks/BlockList";
 import { EditorHeader } from "./components/EditorHeader";
 import { EditorSheets } from "./components/EditorSheets";
@@ -13,6 +14,7 @@ import type { EditorSheet } from "./editorSheet";
 import { useRequestedSheet } from "./useRequestedSheet";
 
 export function EditorScreen(): ReactNode {
+	const direction = useSettingsStore((settings) => getTextDirection(settings.editingLanguage));
 	const [sheet, setSheet] = useState<EditorSheet | null>(null);
 	const [newBlockId, setNewBlockId] = useState<string | null>(null);
 	useRequestedSheet(setSheet);
@@ -29,7 +31,9 @@ export function EditorScreen(): ReactNode {
 				<View style={styles.languageToggle}>
 					<EditingLanguageToggle />
 				</View>
-				<BlockList newBlockId={newBlockId} onOpenSheet={setSheet} />
+				<DirectionScope direction={direction} style={styles.blocks}>
+					<BlockList newBlockId={newBlockId} onOpenSheet={setSheet} />
+				</DirectionScope>
 				{sheet && (
 					<EditorSheets sheet={sheet} onAddBlock={handleAddBlock} onClose={() => setSheet(null)} />
 				)}
@@ -53,4 +57,5 @@ function EditorSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
 	languageToggle: { paddingHorizontal: SIZES.screenMargin, paddingBottom: 8 },
+	blocks: { flex: 1 },
 });

@@ -1,9 +1,21 @@
 import { pageFieldsSchema } from "@wijha/domain";
-import { listCountryOptions, listTimeZoneOptions } from "./regions";
+import { getTimeZoneName, listCountryOptions, listTimeZoneOptions } from "./regions";
 
 describe("listCountryOptions", () => {
 	it("starts with the selected country, named in the given language", () => {
 		expect(listCountryOptions("KW", "ar")[0]).toMatchObject({ value: "KW", label: "الكويت" });
+	});
+});
+
+describe("getTimeZoneName", () => {
+	it.each([
+		["Asia/Riyadh", "en", "Riyadh"],
+		["Asia/Riyadh", "ar", "السعودية"],
+		["Asia/Kuwait", "ar", "الكويت"],
+		["America/New_York", "ar", "New York"],
+		["UTC", "ar", "UTC"],
+	])("names %s in %s", (timeZone, language, expectedName) => {
+		expect(getTimeZoneName(timeZone, language)).toBe(expectedName);
 	});
 });
 

@@ -1,5 +1,5 @@
 import type { CountryCode, Language } from "@wijha/domain";
-import { getAllTimezones } from "countries-and-timezones";
+import { getAllTimezones, getCountryForTimezone } from "countries-and-timezones";
 import { compact, uniq, uniqBy } from "es-toolkit";
 import arabicCountries from "i18n-iso-countries/langs/ar.json";
 import englishCountries from "i18n-iso-countries/langs/en.json";
@@ -20,8 +20,16 @@ export function getCountryName(countryCode: string, language: Language): string 
 	return [COUNTRY_NAMES[language][countryCode]].flat()[0] ?? countryCode;
 }
 
+/** City names exist only in English, so in Arabic a country's only time zone takes the country's name. */
+export function getTimeZoneName(timeZone: string, language: Language): string {
+	const country = language === "ar" ? getCountryForTimezone(timeZone) : null;
+	return country?.timezones.length === 1
+		? getCountryName(country.id, language)
+		: getTimeZoneCity(timeZone);
+}
+
 /** Returns "Buenos Aires" for "America/Argentina/Buenos_Aires". */
-export function getTimeZoneCity(timeZone: string): string {
+function getTimeZoneCity(timeZone: string): string {
 	return timeZone.replace(/^.*\//, "").replaceAll("_", " ");
 }
 
@@ -39,7 +47,7 @@ export function listCountryOptions(
 	return sortOptions(options, selectedCountryCode, language);
 }
 
-/** City names exist only in English, so each label starts with the country's name in `language`. */
+/** Each label starts with the country's name in `language`, so that an Arabic search finds it. */
 export function listTimeZoneOptions(
 	selectedTimeZone: string,
 	language: Language,

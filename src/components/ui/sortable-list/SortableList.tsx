@@ -63,8 +63,11 @@ export function SortableList<Item extends { id: string }>({
 	const [drag, setDrag] = useState<{ item: Item; layout: DragLayout } | null>(null);
 
 	useImperativeHandle(ref, () => ({
-		scrollToRow: (index) =>
-			void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true }),
+		scrollToRow: (index) => {
+			// scrollToIndex never scrolls into the footer, so it would leave the last row under a floating button.
+			if (index === items.length - 1) listRef.current?.scrollToEnd({ animated: true });
+			else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+		},
 	}));
 
 	// The items are read from the list, because depending on `items` would re-render every handle after each edit.

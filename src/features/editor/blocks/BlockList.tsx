@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type Block, createBlockEdit, getTextDirection, moveDocument } from "@wijha/domain";
+import { type Block, createBlockEdit, moveDocument } from "@wijha/domain";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,8 +10,7 @@ import { Button } from "@/components/ui/Button";
 import { SortableList, type SortableListRef } from "@/components/ui/sortable-list/SortableList";
 import { useRowHeight } from "@/components/ui/sortable-list/useRowHeight";
 import { usePageStore } from "@/stores/pageStore";
-import { useSettingsStore } from "@/stores/settingsStore";
-import { createThemedStyles, DirectionScope, RADII, SIZES } from "@/theme";
+import { createThemedStyles, RADII, SIZES } from "@/theme";
 import { EditorNotices } from "../components/EditorNotices";
 import { PageExtras } from "../components/PageExtras";
 import type { EditorSheet } from "../editorSheet";
@@ -32,14 +31,13 @@ interface BlockListProps {
 	newBlockId: string | null;
 }
 
-/** The page from top to bottom, laid out in the direction of the editing language. */
+/** The page from top to bottom: its profile, blocks and extras. */
 export function BlockList({ onOpenSheet, newBlockId }: BlockListProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const navigation = useNavigation();
 	const { submitEdits } = useSubmitEdits();
 	const now = useCurrentMinute();
-	const editingLanguage = useSettingsStore((settings) => settings.editingLanguage);
 	const blocks = usePageStore(({ content }) => content.blocks);
 	const hiddenLinkIds = usePlanHiddenIds("links");
 	const hiddenSectionIds = usePlanHiddenIds("sections");
@@ -81,7 +79,7 @@ export function BlockList({ onOpenSheet, newBlockId }: BlockListProps): ReactNod
 		onPress: () => onOpenSheet({ type: "add" }),
 	};
 	return (
-		<DirectionScope direction={getTextDirection(editingLanguage)} style={styles.container}>
+		<>
 			<SortableList
 				ref={listRef}
 				items={blocks}
@@ -105,12 +103,11 @@ export function BlockList({ onOpenSheet, newBlockId }: BlockListProps): ReactNod
 				bottomPadding={SIZES.button + 2 * ADD_BUTTON_MARGIN}
 			/>
 			{blocks.length > 0 && <Button {...addButtonProps} style={styles.addButton} />}
-		</DirectionScope>
+		</>
 	);
 }
 
 const useStyles = createThemedStyles(({ shadows }) => ({
-	container: { flex: 1 },
 	header: { gap: 12, paddingTop: 4, paddingBottom: 14 },
 	addButton: {
 		position: "absolute",

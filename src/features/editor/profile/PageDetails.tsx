@@ -10,7 +10,7 @@ import { isolateLtr } from "@/lib/bidi";
 import { useIsGuest } from "@/stores/accountStore";
 import { usePageStore } from "@/stores/pageStore";
 import { useSettingsStore } from "@/stores/settingsStore";
-import { getCountryName, getTimeZoneCity } from "../regions";
+import { getCountryName, getTimeZoneName } from "../regions";
 
 export type PageDetail = "handle" | "country" | "timeZone";
 
@@ -41,7 +41,7 @@ export function PageDetails({ onEdit }: { onEdit(detail: PageDetail): void }): R
 				<Row
 					icon={Clock}
 					title={t("profile.timeZone")}
-					subtitle={getTimeZoneCity(timeZone)}
+					subtitle={getTimeZoneName(timeZone, appLanguage)}
 					onPress={() => onEdit("timeZone")}
 				/>
 			</RowGroup>
