@@ -34,7 +34,7 @@ test("acceptance check 9: Dismiss changes nothing, and Apply on Add link adds ex
 	});
 });
 
-test("translating missing text fills the empty slot in each language", async ({ page }) => {
+test("the Editor's translation offer fills the empty slot in each language", async ({ page }) => {
 	const item = createTestItem({
 		name: { en: "Iced tea", ar: "" },
 		description: { en: "", ar: "مع نعناع" },
@@ -43,9 +43,9 @@ test("translating missing text fills the empty slot in each language", async ({ 
 		content: createTestContent({ ...createTestMenu(1), menuItems: [item] }),
 	});
 	await openAppSignedIn(page, owner);
-	await openTab(page, "Assistant");
+	await openTab(page, "Editor");
 
-	await pressButton(page, /^Translate missing text/);
+	await pressButton(page, "Translate");
 	await pressButton(page, "Agree and send");
 	await getCardButton(page, "2 translations", "Apply").click();
 

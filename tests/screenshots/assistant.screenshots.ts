@@ -74,8 +74,6 @@ defineScreenshotFlow("assistant", async ({ page, t, captureScreen }) => {
 	await captureScreen("assistant-translation-list");
 	await pressButton(page, t("common.close"));
 	await pressCardButton(t("assistant.actions.translateMissingText"), t("assistant.card.apply"));
-	await scrollToTop(getLastCard(page, t("assistant.actions.applyPreset")));
-	await captureScreen("assistant-card-states");
 
 	await pressButton(page, t("assistant.shortcuts.reorder"));
 	await getLastCard(page, t("assistant.actions.reorder")).waitFor();
@@ -85,6 +83,10 @@ defineScreenshotFlow("assistant", async ({ page, t, captureScreen }) => {
 	await pressButton(page, t("assistant.shortcuts.writeBio"));
 	await getLastCard(page, t("assistant.actions.writeBio")).waitFor();
 	await captureScreen("assistant-limit");
+	await pressCardButton(t("assistant.actions.writeBio"), t("assistant.card.apply"));
+	await page.mouse.wheel(0, -5000);
+	await expect(page.getByText(t("assistant.card.stale"))).toBeInViewport();
+	await captureScreen("assistant-card-states");
 
 	await page.reload();
 	await openTab(page, t("common.tabs.Assistant"));
@@ -92,4 +94,19 @@ defineScreenshotFlow("assistant", async ({ page, t, captureScreen }) => {
 	await page.context().setOffline(true);
 	await page.getByText(t("common.needsConnection")).last().waitFor();
 	await captureScreen("assistant-offline");
+});
+
+defineScreenshotFlow("assistant history", async ({ page, t, captureScreen }) => {
+	await openAppSignedIn(page, await createOwner({ plan: "pro" }));
+	await page.getByRole("textbox").waitFor();
+	await page.route("**/google.firestore.v1.Firestore/Listen/**", () => {});
+
+	await openTab(page, t("common.tabs.Assistant"));
+	await page.getByRole("progressbar").waitFor();
+	await captureScreen("assistant-loading");
+
+	await page.reload();
+	await openTab(page, t("common.tabs.Assistant"));
+	await page.getByRole("heading", { name: t("common.loadFailed") }).waitFor();
+	await captureScreen("assistant-load-failed");
 });

@@ -1,10 +1,13 @@
-import type {
-	ActionReference,
-	ActionStatus,
-	AssistantError,
-	AssistantMessage,
-	AssistantRequest,
-	Result,
+import {
+	type ActionReference,
+	type ActionStatus,
+	type AssistantError,
+	type AssistantMessage,
+	type AssistantRequest,
+	filterApplicableTranslations,
+	findMissingTexts,
+	type PageContent,
+	type Result,
 } from "@wijha/domain";
 import type { RequestErrorReason } from "@/services/requestErrors";
 
@@ -53,4 +56,18 @@ export function groupExchanges(
 		exchanges.push({ id: outgoingRequest.messageId, text: outgoingRequest.text, replies: [] });
 	}
 	return exchanges;
+}
+
+/** Whether the pending cards of `exchange` already fill every empty slot, so that asking again would waste a use. */
+export function hasPendingTranslation(
+	exchange: Exchange | undefined,
+	content: PageContent,
+): boolean {
+	const translations = (exchange?.replies ?? [])
+		.flatMap(({ actions, actionStatuses }) =>
+			actions.filter((_action, index) => !actionStatuses[index]),
+		)
+		.flatMap(({ type, payload }) => (type === "translateMissingText" ? payload.translations : []));
+	const applicableCount = filterApplicableTranslations(content, translations).length;
+	return applicableCount > 0 && applicableCount === findMissingTexts(content).length;
 }

@@ -1,15 +1,15 @@
 import {
 	type AssistantAction,
 	getOtherLanguage,
+	isPhoneLinkKind,
 	type Language,
+	type LinkKind,
 	type LocalizedText,
 	resolveLinkLabel,
 	resolveLocalizedText,
 	THEME_PRESETS,
 } from "@wijha/domain";
-import { compact } from "es-toolkit";
 import type { TFunction } from "i18next";
-import { isolateText } from "@/lib/bidi";
 import { formatNumber } from "@/lib/formatNumber";
 
 interface Summary {
@@ -31,15 +31,8 @@ export function summarizeAction(
 			};
 		case "addSection":
 			return summarizeText(payload.label, language);
-		case "addMenuItems": {
-			const { title, subtitle } = summarizeText(payload.categoryName, language);
-			const facts = [
-				t("assistant.card.itemCount", { count: payload.items.length }),
-				payload.categoryId === null && t("assistant.card.newCategory"),
-				subtitle && isolateText(subtitle),
-			];
-			return { title, subtitle: compact(facts).join(" · ") };
-		}
+		case "addMenuItems":
+			return summarizeText(payload.categoryName, language);
 		case "reorder":
 			return { title: t("assistant.card.newOrder") };
 		case "writeBio":
@@ -67,6 +60,11 @@ export function summarizeAction(
 			};
 		}
 	}
+}
+
+/** Selects the wording for a link's missing target. */
+export function getTargetNoun(linkKind: LinkKind): "number" | "address" {
+	return isPhoneLinkKind(linkKind) ? "number" : "address";
 }
 
 /** Returns the slot of `language` as the title, and the other slot as the subtitle. */

@@ -1,7 +1,7 @@
 import { type Block, MAX_LENGTHS, type MenuItem, type PageContent } from "../page";
 import { getOtherLanguage, LANGUAGES, type Language, type LocalizedText } from "../text";
 
-export interface PageText {
+interface PageText {
 	/** Identifies the field within the page, such as "menuItems/item-1/name". */
 	path: string;
 	text: LocalizedText;

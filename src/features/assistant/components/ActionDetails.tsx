@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "@/components/ui/Text";
 import { isolateLtr } from "@/lib/bidi";
+import { getTargetNoun } from "../summarizeAction";
 import { BioDetails } from "./BioDetails";
 import { Caption } from "./Caption";
 import { DetailList } from "./DetailList";
@@ -24,7 +25,10 @@ export function ActionDetails({
 	const { t } = useTranslation();
 	switch (type) {
 		case "addLink":
-			if (payload.target === null) return <Caption text={t("assistant.card.needsAddress")} />;
+			if (payload.target === null)
+				return (
+					<Caption text={t(`assistant.card.needsAddress.${getTargetNoun(payload.linkKind)}`)} />
+				);
 			return (
 				<DetailList>
 					<Text variant="figure">

@@ -11,7 +11,12 @@ import { useIsGuest } from "@/stores/accountStore";
 import { useIsOnline } from "@/stores/connectionStore";
 import { usePageStore } from "@/stores/pageStore";
 import { acknowledgeNotice, useIsNoticeAcknowledged } from "@/stores/settingsStore";
-import { type Conversation, groupExchanges, type Prompt } from "../conversation";
+import {
+	type Conversation,
+	groupExchanges,
+	hasPendingTranslation,
+	type Prompt,
+} from "../conversation";
 import { useOutgoingMessage } from "../hooks/useOutgoingMessage";
 import { useRoutePrompt } from "../hooks/useRoutePrompt";
 import { ChatLoadBoundary } from "./ChatLoadBoundary";
@@ -55,7 +60,11 @@ export function Chat({ conversation, consentNoticeId, onRetryLoad }: ChatProps):
 	}
 
 	function submitPrompt(prompt: Prompt): void {
-		if (!isOnline) showToast(t("common.needsConnection"));
+		const isAlreadyAnswered =
+			prompt.intent === "translateMissingText" &&
+			hasPendingTranslation(exchanges.at(-1), usePageStore.getState().content);
+		if (isAlreadyAnswered) showToast(t("assistant.translationReady"));
+		else if (!isOnline) showToast(t("common.needsConnection"));
 		else if (isQuotaExhausted) openUpgrade();
 		else if (!hasConsent) setPromptAwaitingConsent(prompt);
 		else sendPrompt(prompt);

@@ -70,7 +70,6 @@ export function Composer({
 					cursorColor={colors.accent}
 					maxFontSizeMultiplier={getMaxFontScale("input")}
 					autoComplete="off"
-					numberOfLines={text === "" ? 1 : undefined}
 					value={text}
 					onChangeText={onChangeText}
 					onFocus={() => setIsFocused(true)}

@@ -10,10 +10,17 @@ import { DetailList } from "./DetailList";
 import type { DetailsProps } from "./detailsProps";
 
 export function MenuItemDetails({
-	payload: { items, menuLabel },
+	payload: { items, categoryId, menuLabel },
 	language,
 }: DetailsProps<"addMenuItems">): ReactNode {
 	const { t } = useTranslation();
+	const notes = [
+		categoryId === null && t("assistant.card.newCategory"),
+		menuLabel &&
+			t("assistant.card.addsMenu", {
+				label: isolateText(resolveLocalizedText(menuLabel, language).text),
+			}),
+	];
 	return (
 		<>
 			<DetailList>
@@ -36,13 +43,7 @@ export function MenuItemDetails({
 					);
 				})}
 			</DetailList>
-			{menuLabel && (
-				<Caption
-					text={t("assistant.card.addsMenu", {
-						label: isolateText(resolveLocalizedText(menuLabel, language).text),
-					})}
-				/>
-			)}
+			<Caption text={notes.filter(Boolean).join(" ")} />
 		</>
 	);
 }

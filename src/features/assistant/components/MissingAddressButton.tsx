@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { useFocusedPageContent } from "../hooks/useFocusedPageContent";
+import { getTargetNoun } from "../summarizeAction";
 
 /** Opens the link blockId in the Editor, while it has no target. */
 export function MissingAddressButton({ blockId }: { blockId: string }): ReactNode {
@@ -14,7 +15,7 @@ export function MissingAddressButton({ blockId }: { blockId: string }): ReactNod
 		<Button
 			size="small"
 			variant="secondary"
-			label={t("assistant.card.addAddress")}
+			label={t(`assistant.card.addAddress.${getTargetNoun(block.linkKind)}`)}
 			onPress={() => navigation.navigate("Tabs", { screen: "Editor", params: { blockId } })}
 		/>
 	);

@@ -15,7 +15,7 @@ import type { DetailsProps } from "./detailsProps";
 
 /** The screen margins, the card's padding and the arrow. */
 const RESERVED_WIDTH = 102;
-const THUMBNAIL_ASPECT_RATIO = 1.35;
+const THUMBNAIL_ASPECT_RATIO = 1.15;
 
 /** Shows the owner's page before and after the preset. */
 export function PresetDetails({ payload, language }: DetailsProps<"applyPreset">): ReactNode {

@@ -16,7 +16,7 @@ export interface ActionOptions {
 	onSetStatus(status: ActionStatus | null): void;
 }
 
-export type ActionState = ActionStatus | "pending" | "stale";
+type ActionState = ActionStatus | "pending" | "stale";
 
 interface ActionControls {
 	state: ActionState;

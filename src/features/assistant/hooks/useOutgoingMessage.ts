@@ -5,6 +5,8 @@ import {
 	findMissingTexts,
 	MAX_ASSISTANT_REQUEST_SECONDS,
 } from "@wijha/domain";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 import { createId } from "@/lib/createId";
 import { playHaptic } from "@/lib/haptics";
 import { getRequestErrorReason, type RequestErrorReason } from "@/services/requestErrors";
@@ -33,6 +35,7 @@ export function useOutgoingMessage(
 	{ messages, sendRequest }: Conversation,
 	onQuotaExceeded: () => void,
 ): OutgoingMessage {
+	const { t } = useTranslation();
 	const appLanguage = useSettingsStore((settings) => settings.appLanguage);
 	const {
 		variables: request,
@@ -45,7 +48,8 @@ export function useOutgoingMessage(
 		mutationFn: (newRequest: AssistantRequest) => sendRequest(newRequest, getTimeoutMs()),
 		onSuccess: (newResult) => {
 			playHaptic(newResult.ok ? "success" : "error");
-			if (!newResult.ok && newResult.error === "quotaExceeded") onQuotaExceeded();
+			if (newResult.ok) AccessibilityInfo.announceForAccessibility(t("assistant.replied"));
+			else if (newResult.error === "quotaExceeded") onQuotaExceeded();
 		},
 	});
 	// An owner's reply arrives through Firestore, even when the function's response is lost.
