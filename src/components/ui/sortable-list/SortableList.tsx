@@ -24,7 +24,7 @@ export interface SortableListRef {
 interface SortableListProps<Item> {
 	items: readonly Item[];
 	/** A row is draggable when it contains a DragHandle. Rows are recycled, so they must hold no state. */
-	renderRow(item: Item): ReactNode;
+	renderRow(item: Item, isLifted: boolean): ReactNode;
 	getRowHeight(item: Item): number;
 	/** Rows of one type are recycled for each other, so all or none of them must have a DragHandle. */
 	getRowType?(item: Item): string;
@@ -110,7 +110,9 @@ export function SortableList<Item extends { id: string }>({
 
 	function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
 		return (
-			<View style={{ height: getRowHeight(item), marginBottom: rowGap }}>{renderRow(item)}</View>
+			<View style={{ height: getRowHeight(item), marginBottom: rowGap }}>
+				{renderRow(item, false)}
+			</View>
 		);
 	}
 
@@ -147,7 +149,7 @@ export function SortableList<Item extends { id: string }>({
 				/>
 				{drag && (
 					<LiftedRow layout={drag.layout} listRef={listRef} onDrop={handleDrop}>
-						{renderRow(drag.item)}
+						{renderRow(drag.item, true)}
 					</LiftedRow>
 				)}
 			</View>

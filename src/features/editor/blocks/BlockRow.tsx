@@ -9,7 +9,13 @@ import {
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { BlockCaption } from "@/components/page/BlockCaption";
 import { BlockIcon } from "@/components/page/BlockIcon";
+import {
+	getBlockStatus,
+	isUnpublishedStatus,
+	resolveBlockLabel,
+} from "@/components/page/blockStatus";
 import { PageText } from "@/components/page/PageText";
 import { usePageTheme } from "@/components/page/usePageTheme";
 import { useSubmitEdits } from "@/components/page/useSubmitEdits";
@@ -19,8 +25,6 @@ import { Touchable } from "@/components/ui/Touchable";
 import { usePageStore } from "@/stores/pageStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { createThemedStyles, RADII, SIZES } from "@/theme";
-import { BlockCaption } from "./BlockCaption";
-import { getBlockStatus, isUnpublishedStatus, resolveBlockLabel } from "./blockStatus";
 
 interface BlockRowProps {
 	block: Block;

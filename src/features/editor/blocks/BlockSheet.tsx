@@ -2,6 +2,7 @@ import { createDeleteEdit, type LinkBlock, type SectionBlock } from "@wijha/doma
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { resolveBlockLabel } from "@/components/page/blockStatus";
 import { useSubmitEdits } from "@/components/page/useSubmitEdits";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
@@ -9,7 +10,6 @@ import { ConfirmSheet } from "@/components/ui/sheets/ConfirmSheet";
 import { FormSheet } from "@/components/ui/sheets/FormSheet";
 import { isolateText } from "@/lib/bidi";
 import { useSettingsStore } from "@/stores/settingsStore";
-import { resolveBlockLabel } from "./blockStatus";
 
 interface BlockSheetProps {
 	block: LinkBlock | SectionBlock;

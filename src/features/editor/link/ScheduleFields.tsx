@@ -5,6 +5,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { formatScheduleTime } from "@/components/page/scheduleTime";
 import { useCurrentMinute } from "@/components/page/useCurrentMinute";
 import { Banner } from "@/components/ui/Banner";
 import { IconButton } from "@/components/ui/IconButton";
@@ -15,7 +16,6 @@ import { usePageStore } from "@/stores/pageStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { TimeZoneNote } from "../components/TimeZoneNote";
 import { isValidSchedule, type LinkSchedule } from "./linkForm";
-import { formatScheduleTime } from "./scheduleTime";
 
 const BOUNDS = [
 	{ bound: "startsAtMs", icon: CalendarCheck },

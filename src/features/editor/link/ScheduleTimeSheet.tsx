@@ -1,11 +1,11 @@
 import { resolveTimeZone } from "@wijha/domain";
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useCurrentMinute } from "@/components/page/useCurrentMinute";
 import { usePageStore } from "@/stores/pageStore";
 import { DateTimeSheet } from "../components/DateTimeSheet";
 import type { LinkSchedule } from "./linkForm";
-import { suggestScheduleTimeMs } from "./scheduleTime";
 
 interface ScheduleTimeSheetProps {
 	schedule: LinkSchedule;
@@ -37,4 +37,9 @@ export function ScheduleTimeSheet({
 			onClose={onClose}
 		/>
 	);
+}
+
+/** The value at which the picker opens for an empty start or end: the next full hour, one day after baseTimeMs. */
+function suggestScheduleTimeMs(baseTimeMs: number): number {
+	return Math.ceil(baseTimeMs / millisecondsInHour) * millisecondsInHour + millisecondsInDay;
 }

@@ -1,5 +1,4 @@
 import { type Language, normalizeDigits, resolveTimeZone } from "@wijha/domain";
-import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
 const LOCALES: Record<Language, string> = { en: "en-GB", ar: "ar-u-ca-gregory" };
 
@@ -25,9 +24,4 @@ export function formatScheduleTime(
 		/\s([ap]m)$/,
 		(_match, period: string) => ` ${period.toUpperCase()}`,
 	);
-}
-
-/** The value at which the picker opens for an empty start or end: the next full hour, one day after baseTimeMs. */
-export function suggestScheduleTimeMs(baseTimeMs: number): number {
-	return Math.ceil(baseTimeMs / millisecondsInHour) * millisecondsInHour + millisecondsInDay;
 }

@@ -6,8 +6,8 @@ import { isolateLtr, isolateText } from "@/lib/bidi";
 import { usePageStore } from "@/stores/pageStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 import type { ColorName } from "@/theme";
-import { formatScheduleTime } from "../link/scheduleTime";
 import type { BlockStatus } from "./blockStatus";
+import { formatScheduleTime } from "./scheduleTime";
 
 /** The second line of a row: its status, or otherwise where the block leads. */
 export function BlockCaption({ block, status }: { block: Block; status: BlockStatus }): ReactNode {
