@@ -68,7 +68,7 @@ export function renderReportForm(
 	);
 	const main = html`<main>
 		<h1>${STRINGS.title[language]}</h1>
-		<p>${STRINGS.introduction[language]} <bdi dir="ltr">@${handle}</bdi>.</p>
+		<p>${STRINGS.introduction[language]} <bdi dir="ltr">@${handle}</bdi></p>
 		<form method="post">
 			${renderError("rateLimited")}
 			<fieldset><legend>${STRINGS.reason[language]}</legend><div class="card">${reasonOptions}</div></fieldset>
