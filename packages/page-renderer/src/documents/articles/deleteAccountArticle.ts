@@ -25,7 +25,7 @@ export const DELETE_ACCOUNT_ARTICLE: Article = {
 			heading: { en: "What is deleted", ar: "ما الذي يُحذف" },
 			text: {
 				en: "Your page, links, menu, images, statistics, assistant chat and sign-in details. Your QR code stops working. Your handle is held for 30 days, and then anyone can claim it.",
-				ar: "صفحتك وروابطك وقائمتك وصورك وإحصاءاتك ومحادثة المساعد وبيانات الدخول. يتوقف رمز QR عن العمل، ويبقى معرّفك محجوزًا 30 يومًا ثم يصبح متاحًا للجميع.",
+				ar: "صفحتك وروابطك وقائمتك وصورك وإحصاءاتك ومحادثة المساعد وبيانات الدخول. يتوقف رمز QR عن العمل، ويبقى اسم رابطك محجوزًا 30 يومًا ثم يصبح متاحًا للجميع.",
 			},
 		},
 		{

@@ -8,7 +8,7 @@ export const HELP_ARTICLE: Article = {
 			heading: { en: "How do I publish my page?", ar: "كيف أنشر صفحتي؟" },
 			text: {
 				en: "Create an account, claim a handle, add your links and tap Publish. After that, every edit goes live as soon as it’s saved. You can unpublish at any time.",
-				ar: "أنشئ حسابًا، واحجز معرّفك، وأضف روابطك، ثم اضغط «نشر». بعدها يظهر كل تعديل فور حفظه، ويمكنك إلغاء النشر متى شئت.",
+				ar: "أنشئ حسابًا، واحجز اسم رابطك، وأضف روابطك، ثم اضغط «نشر». بعدها يظهر كل تعديل فور حفظه، ويمكنك إلغاء النشر متى شئت.",
 			},
 		},
 		{
@@ -22,7 +22,7 @@ export const HELP_ARTICLE: Article = {
 			heading: { en: "Will my printed QR code keep working?", ar: "هل يبقى رمز QR المطبوع صالحًا؟" },
 			text: {
 				en: "Yes, as long as your page is published. If you change your handle, the old address leads to the new one.",
-				ar: "نعم، ما دامت صفحتك منشورة. وإذا غيّرت معرّفك، يحوّل العنوان القديم إلى الجديد.",
+				ar: "نعم، ما دامت صفحتك منشورة. وإذا غيّرت اسم رابطك، يحوّل العنوان القديم إلى الجديد.",
 			},
 		},
 		{
