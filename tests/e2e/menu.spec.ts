@@ -38,6 +38,20 @@ test("items that are added and dragged appear on the public page in that order",
 		.toMatch(/Luqaimat.*Karak.*SAR 12\.50/s);
 });
 
+test("categories are reordered by dragging in their sheet", async ({ page }) => {
+	const owner = await createOwner({ content: createTestContent(createTestMenu(2, 2)) });
+	await openAppSignedIn(page, owner);
+	await openFromEditor(page, /^Menu/);
+
+	await pressButton(page, "Menu options");
+	await pressButton(page, "Reorder categories");
+	await dragRow(page, "Category 1", 70);
+
+	await expect
+		.poll(() => readServerDocuments(owner.uid, "menuCategories"))
+		.toMatchObject([{ id: "category-2" }, { id: "category-1" }]);
+});
+
 test("an exported menu is repriced by importing the edited file", async ({ page }) => {
 	const owner = await createOwner({ content: createTestContent(createTestMenu(2)) });
 	await openAppSignedIn(page, owner);

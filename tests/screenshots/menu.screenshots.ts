@@ -102,13 +102,14 @@ defineScreenshotFlow("first menu", async ({ page, t, captureScreen }) => {
 	await pressButton(page, t("import.review.confirm"));
 	await captureScreen("import-done");
 	await pressButton(page, t("common.done"));
-	await captureScreen("menu-over-plan");
-	const handleName = t("editor.reorder.handle", { name: "Date cake" });
-	await page.getByRole("button", { name: handleName }).hover();
+	await page
+		.getByRole("button", { name: t("editor.reorder.handle", { name: "" }) })
+		.nth(1)
+		.hover();
 	await page.mouse.down();
-	await page.mouse.move(195, 400, { steps: 5 });
 	await captureScreen("menu-drag");
 	await page.mouse.up();
+	await captureScreen("menu-over-plan");
 
 	await page
 		.getByRole("button", { name: t("menu.category.options", { name: "Desserts" }) })

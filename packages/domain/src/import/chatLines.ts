@@ -6,7 +6,7 @@ const BULLET_PATTERN =
 	/^(?:[-–—•·●○◦▪■►‣>]\s*|\* (?=[^*]*$)|(?![0٠])\p{Nd}{1,3}(?:[.)]|\s?-(?=\s))(?!\p{Nd})\s*)/u;
 const DECORATION_PATTERN = /[\s*_~#=:;|/,،؛.…·•<>[\]–—\-\p{So}\p{Sk}]|\ufe0f|\u200d/u;
 
-export interface ChatLine {
+interface ChatLine {
 	/** The line without its sender and its bullet or number. */
 	text: string;
 	hasBullet: boolean;

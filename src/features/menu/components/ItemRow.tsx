@@ -22,13 +22,14 @@ const PHOTO_SIZE = 44;
 /** Below this width, in units of the text size, the price moves under the name. */
 const MIN_PRICE_COLUMN_WIDTH = 350;
 
-export function ItemRow({
-	row,
-	onOpenSheet,
-}: {
+interface ItemRowProps {
 	row: ItemRowData;
+	/** While it is dragged, the row is a card of its own. */
+	isLifted: boolean;
 	onOpenSheet(sheet: MenuSheet): void;
-}): ReactNode {
+}
+
+export function ItemRow({ row, isLifted, onOpenSheet }: ItemRowProps): ReactNode {
 	const { t } = useTranslation();
 	const { item, isHiddenByPlan, startsCard } = row;
 	const { width, fontScale } = useWindowDimensions();
@@ -53,7 +54,7 @@ export function ItemRow({
 	);
 
 	return (
-		<CardSegment isFirst={startsCard}>
+		<CardSegment isFirst={startsCard || isLifted} isLast={isLifted}>
 			<DragHandle rowName={name} />
 			<Touchable
 				onPress={() =>

@@ -43,11 +43,11 @@ export function MenuList({ actions }: { actions: SheetActions }): ReactNode {
 		submitEdits(createMoveItemEdits(content, row.item, target.categoryId, target.itemIndex));
 	}
 
-	function renderRow(row: MenuRow): ReactNode {
+	function renderRow(row: MenuRow, isLifted: boolean): ReactNode {
 		return (
 			<DirectionScope direction={direction} style={styles.row}>
 				{row.type === "category" && <CategoryRow row={row} onOpenSheet={openSheet} />}
-				{row.type === "item" && <ItemRow row={row} onOpenSheet={openSheet} />}
+				{row.type === "item" && <ItemRow row={row} isLifted={isLifted} onOpenSheet={openSheet} />}
 				{row.type === "addItem" && <AddItemRow row={row} onAddItem={openNewItem} />}
 			</DirectionScope>
 		);

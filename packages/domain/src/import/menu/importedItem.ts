@@ -4,7 +4,7 @@ import type { Result } from "../../result";
 import { EMPTY_LOCALIZED_TEXT, hasLocalizedText, type LocalizedText } from "../../text";
 import type { RowError, RowFailure } from "../importText";
 
-export type MenuRowErrorCode =
+type MenuRowErrorCode =
 	| PriceError
 	| "missingName"
 	| "missingPrice"

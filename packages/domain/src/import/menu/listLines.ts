@@ -8,7 +8,7 @@ import { parseDescription, parseItemLine } from "./parseItemLine";
 export interface ListLine {
 	rowNumber: number;
 	text: string;
-	/** What the line looks like when it has no price. A note is a title, contact details or small print. */
+	/** What the line looks like when it has no price. A note is a title, contact details, small print or a table row. */
 	form: "heading" | "note" | "bullet" | "phrase" | "sentence";
 	startsParagraph: boolean;
 	/** Undefined for a line without a price. */
@@ -19,6 +19,7 @@ const HEADING_PATTERN = /^#|:[*_]*$|^[^\p{L}*[=]*[*[=].*[*\]=][^\p{L}*\]=]*$/u;
 const CONTACT_PATTERN = /(?:\p{Nd} ?){8}|https?:/iu;
 const DATED_TITLE_PATTERN = /(?:menu|prices|قائمة|منيو|أسعار).*(?:20\d\d|٢٠[٠-٩]{2})\P{L}*$/iu;
 const TAX_NOTE_PATTERN = /\b(?:vat|tax)\b|ضريبة/i;
+const TABLE_ROW_PATTERN = /[,;]\S.*[,;]\S/;
 const MAX_PHRASE_WORD_COUNT = 3;
 
 /** Reads the lines that have content, and joins an item that spans several of them. */
@@ -54,7 +55,7 @@ function parseLine(rawLine: string, currency: string): Pick<ListLine, "text" | "
 }
 
 function classifyText(text: string, hasBullet: boolean): ListLine["form"] {
-	if (TAX_NOTE_PATTERN.test(text)) return "note";
+	if (TAX_NOTE_PATTERN.test(text) || TABLE_ROW_PATTERN.test(text)) return "note";
 	if (HEADING_PATTERN.test(text)) return "heading";
 	if (hasBullet) return "bullet";
 	const isShort = Object.values(parseName(text)).every(

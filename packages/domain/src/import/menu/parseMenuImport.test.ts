@@ -35,9 +35,12 @@ describe("parseMenuImport", () => {
 		},
 	);
 
-	it.each(["", " \n\n", ",,,\n,,,", "Name,Price\n"])("refuses %j as empty", (text) => {
-		expect(parseMenuImport(text, "SAR")).toEqual({ ok: false, error: "empty" });
-	});
+	it.each(["", " \n\n", ",,,\n,,,", "Name,Price\n", "Teas,Mint,5.0E+00"])(
+		"refuses %j as empty",
+		(text) => {
+			expect(parseMenuImport(text, "SAR")).toEqual({ ok: false, error: "empty" });
+		},
+	);
 
 	it("accepts 2,000 rows below a header", () => {
 		expect(parseTestMenu(`Name,Price\n${"Tea,5\n".repeat(2000)}`).items).toHaveLength(2000);

@@ -53,12 +53,13 @@ describe("an item line", () => {
 	});
 
 	it.each([
-		"Karak 6 - tea with milk and cardamom",
-		"Karak 6 (tea with milk and cardamom)",
-		"Karak 6\ntea with milk and cardamom",
+		"Karak 6 - Tea with milk and cardamom",
+		"Karak / كرك 6 SAR Tea with milk and cardamom",
+		"Karak 6 (Tea with milk and cardamom)",
+		"Karak 6\nTea with milk and cardamom",
 	])("reads the description of %j", (text) => {
 		expect(parseTestMenu(text).items).toMatchObject([
-			{ price: "6.00", description: { en: "tea with milk and cardamom" } },
+			{ price: "6.00", description: { en: "Tea with milk and cardamom" } },
 		]);
 	});
 });

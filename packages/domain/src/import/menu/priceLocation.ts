@@ -18,7 +18,7 @@ export function listTextsAround(text: string, { start, end }: LineAmount): [stri
 export function isBetweenTranslations(text: string, amount: LineAmount): boolean {
 	const texts = listTextsAround(text, amount);
 	return (
-		texts.some(hasArabicLetters) &&
+		texts.some((side) => hasArabicLetters(side) && !/[a-z]/i.test(side)) &&
 		texts.some((side) => /^[A-Z][a-z]{2}/.test(side) && !hasArabicLetters(side))
 	);
 }
