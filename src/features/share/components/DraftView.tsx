@@ -1,4 +1,4 @@
-import { buildPageUrl, formatDisplayUrl } from "@wijha/domain";
+import { formatPageAddress } from "@wijha/domain";
 import Globe from "lucide-react-native/icons/globe";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -45,7 +45,7 @@ export function DraftView({ handle }: { handle: string }): ReactNode {
 			>
 				<View style={styles.address}>
 					<Text variant="figure" align="center">
-						{isolateLtr(formatDisplayUrl(buildPageUrl(publicBaseUrl, handle)))}
+						{isolateLtr(formatPageAddress(publicBaseUrl, handle))}
 					</Text>
 				</View>
 			</EmptyState>

@@ -1,4 +1,4 @@
-import { buildPageUrl, formatDisplayUrl } from "@wijha/domain";
+import { buildPageUrl, formatPageAddress } from "@wijha/domain";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,7 +16,7 @@ export function PageLink({ handle }: { handle: string }): ReactNode {
 	const { publicBaseUrl } = useServices();
 	const openUrl = useOpenUrl();
 	const pageUrl = buildPageUrl(publicBaseUrl, handle);
-	const displayUrl = formatDisplayUrl(pageUrl);
+	const displayUrl = formatPageAddress(publicBaseUrl, handle);
 	return (
 		<DirectionScope direction="ltr">
 			<Touchable

@@ -1,4 +1,4 @@
-import { buildPageUrl, buildQrUrl, formatDisplayUrl, resolvePageTheme } from "@wijha/domain";
+import { buildQrUrl, formatPageAddress, resolvePageTheme } from "@wijha/domain";
 import { listVisibleBlocks } from "@wijha/page-renderer";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -63,7 +63,7 @@ function useArtworkSubject(handle: string): ArtworkSubject {
 		page: content.page,
 		handle,
 		qrUrl: buildQrUrl(publicBaseUrl, handle),
-		displayUrl: formatDisplayUrl(buildPageUrl(publicBaseUrl, handle)),
+		displayUrl: formatPageAddress(publicBaseUrl, handle),
 		hasMenu: listVisibleBlocks(content, now).some(({ type }) => type === "menu"),
 	};
 }
