@@ -12,8 +12,8 @@ import { getDailyStatRef } from "../../functions/src/analytics/dailyStats";
 import type { Dependencies } from "../../functions/src/dependencies";
 
 const DAY_COUNT = 365;
-const INITIAL_DAILY_VIEWS = 45;
-const DAILY_GROWTH_FACTOR = 1.0038;
+const INITIAL_DAILY_VIEWS = 60;
+const FINAL_DAILY_VIEWS = 190;
 /** Indexed from Sunday. The Saudi weekend starts on Thursday evening. */
 const WEEKDAY_FACTORS = [0.68, 0.74, 0.82, 1, 1.38, 1.3, 1.08];
 const SOURCE_SHARES: Record<TrafficSource, number> = {
@@ -51,10 +51,8 @@ function generateCounts(
 	linkIds: readonly string[],
 ): Omit<DailyStat, "pageId" | "date"> {
 	const weekdayFactor = WEEKDAY_FACTORS[new Date(date).getUTCDay()] ?? 1;
-	const meanViews = varyCount(
-		INITIAL_DAILY_VIEWS * DAILY_GROWTH_FACTOR ** dayIndex * weekdayFactor,
-		date,
-	);
+	const addedViews = (FINAL_DAILY_VIEWS - INITIAL_DAILY_VIEWS) * (dayIndex / DAY_COUNT) ** 4;
+	const meanViews = varyCount((INITIAL_DAILY_VIEWS + addedViews) * weekdayFactor, date);
 	const viewsBySource = mapValues(SOURCE_SHARES, (share, source) =>
 		varyCount(meanViews * share, date + source),
 	);
@@ -75,8 +73,8 @@ function generateCounts(
 	};
 }
 
-/** Returns an integer within 20% of `mean`, determined by `seed`. */
+/** Returns an integer within 10% of `mean`, determined by `seed`. */
 function varyCount(mean: number, seed: string): number {
 	const fraction = hash("sha256", seed, "buffer").readUInt8() / 255;
-	return Math.round(mean * (0.8 + 0.4 * fraction));
+	return Math.round(mean * (0.9 + 0.2 * fraction));
 }

@@ -1,13 +1,12 @@
 import {
-	buildPageUrl,
-	formatDisplayUrl,
+	formatPageAddress,
 	MAX_HANDLE_LENGTH,
 	MAX_HANDLES_PER_ACCOUNT,
 	MIN_HANDLE_LENGTH,
 } from "@wijha/domain";
 import type { TFunction } from "i18next";
 import AtSign from "lucide-react-native/icons/at-sign";
-import Check from "lucide-react-native/icons/check";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
@@ -37,8 +36,8 @@ export function HandleField({ form, autoFocus }: HandleFieldProps): ReactNode {
 	const { status } = form;
 	const hint =
 		"handle" in status
-			? t("handle.pageLink", {
-					url: isolateLtr(formatDisplayUrl(buildPageUrl(publicBaseUrl, status.handle))),
+			? t(status.type === "available" ? "handle.available" : "handle.pageLink", {
+					url: isolateLtr(formatPageAddress(publicBaseUrl, status.handle)),
 				})
 			: t("handle.rules", HANDLE_LIMITS);
 
@@ -74,7 +73,11 @@ function AvailabilityIndicator({ status }: { status: HandleStatus }): ReactNode 
 	if (status.type === "checking")
 		return <ActivityIndicator aria-label={t("handle.checking")} color={colors.textSecondary} />;
 	if (status.type === "available")
-		return <Badge label={t("handle.badges.available")} tone="accent" icon={Check} />;
+		return (
+			<View accessible role="img" aria-label={t("handle.badges.available")}>
+				<Icon icon={CircleCheck} color="accent" />
+			</View>
+		);
 	if (status.type === "refused" && (status.error === "taken" || status.error === "reserved"))
 		return <Badge label={t(`handle.badges.${status.error}`)} tone="error" />;
 	return null;

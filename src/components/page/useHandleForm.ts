@@ -19,7 +19,7 @@ export type HandleStatus =
 export interface HandleForm {
 	input: string;
 	status: HandleStatus;
-	/** Whether `input` differs from the page's current handle. */
+	/** Whether `input` differs from the page's current handle, or from the suggested one. */
 	hasChanges: boolean;
 	isSubmitting: boolean;
 	setInput(input: string): void;
@@ -42,8 +42,9 @@ export function useHandleForm(onClaimed?: (handle: string) => void): HandleForm 
 		},
 	});
 
+	const initialInput = currentHandle ?? suggestHandle(englishName);
 	const form = useForm({
-		defaultValues: { input: currentHandle ?? suggestHandle(englishName) },
+		defaultValues: { input: initialInput },
 		onSubmit: ({ value }) => {
 			const handle = parseHandle(value.input);
 			if (handle.ok && handle.value === currentHandle) onClaimed?.(handle.value);
@@ -88,13 +89,15 @@ export function useHandleForm(onClaimed?: (handle: string) => void): HandleForm 
 	return {
 		input,
 		status: getStatus(),
-		hasChanges: input !== (currentHandle ?? ""),
+		hasChanges: input !== initialInput,
 		isSubmitting: claim.isPending,
 		setInput: (newInput) => {
 			claim.reset();
 			form.setFieldValue("input", newInput);
 		},
-		submitHandle: () => void form.handleSubmit(),
+		submitHandle: () => {
+			if (!claim.isPending) void form.handleSubmit();
+		},
 	};
 }
 

@@ -135,7 +135,7 @@ describe("chart", () => {
 		await renderAnalytics();
 		await fireEvent.press(screen.getByRole("radio", { name: "365 days" }));
 		expect(
-			await screen.findByRole("slider", { name: /from January 2026 to January 2027/ }),
+			await screen.findByRole("slider", { name: /from 9–31 Jan 2026 to 1–8 Jan 2027/ }),
 		).toBeOnTheScreen();
 	});
 });

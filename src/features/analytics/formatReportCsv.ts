@@ -29,7 +29,7 @@ export function formatReportCsv(
 			t("analytics.export.clickRate"),
 		],
 		...report.days.map((day) => buildCountsRow(day.date, day)),
-		buildCountsRow(t("analytics.export.total"), report.totals),
+		buildCountsRow(t("analytics.total"), report.totals),
 		[],
 		[t("analytics.export.linkEn"), t("analytics.export.linkAr"), t("analytics.clicks")],
 		...rankedLinks.map(({ link, clicks }) => [

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { PageLoadBoundary } from "@/components/page/PageLoadBoundary";
 import { TRAFFIC_CARD_HEIGHT } from "@/components/page/traffic/TrafficCard";
 import { useAnalyticsQuery } from "@/components/page/traffic/useAnalyticsQuery";
-import { Banner } from "@/components/ui/Banner";
+import { Badge } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -30,9 +30,11 @@ export function DashboardScreen(): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const isGuest = useIsGuest();
+	const isOnline = useIsOnline();
 	return (
 		<Screen>
 			<ScreenHeader title={t("common.tabs.Dashboard")}>
+				{!isOnline && <Badge tone="warning" icon={CloudOff} label={t("dashboard.offline")} />}
 				<IconButton
 					icon={Settings}
 					label={t("dashboard.settings")}
@@ -58,14 +60,11 @@ function GuestDashboard(): ReactNode {
 }
 
 function OwnerDashboard(): ReactNode {
-	const { t } = useTranslation();
-	const isOnline = useIsOnline();
 	const { handle, status } = usePageStore(({ publication }) => publication);
 	const query = useAnalyticsQuery(7);
 	const refreshControl = useRefreshControl(query.refetch);
 	return (
 		<ScrollBody refreshControl={refreshControl}>
-			{!isOnline && <Banner tone="warning" icon={CloudOff} message={t("dashboard.offline")} />}
 			{handle === null ? <ClaimHandleCard /> : <OwnerPageCard handle={handle} status={status} />}
 			<PageActions />
 			<PlanOverflowNotice />

@@ -1,4 +1,4 @@
-import { buildAnalyticsReport, type DailyStat, sumCountsByMonth } from "./analyticsReport";
+import { buildAnalyticsReport, type DailyStat } from "./analyticsReport";
 
 const PERIOD = { endDate: "2027-01-08", rangeDays: 2, includesPreviousPeriod: true };
 
@@ -29,19 +29,5 @@ describe("buildAnalyticsReport", () => {
 	it.each(["link-1", "constructor"])("sums the clicks of the block id %s", (blockId) => {
 		const shard = createDailyStat({ clicksByBlockId: { [blockId]: 2 } });
 		expect(buildAnalyticsReport([shard, shard], PERIOD).links).toEqual([{ blockId, clicks: 4 }]);
-	});
-});
-
-describe("sumCountsByMonth", () => {
-	it("keeps the same month of two years apart", () => {
-		const days = ["2026-01-30", "2026-01-31", "2027-01-01"].map((date) => ({
-			date,
-			views: 2,
-			clicks: 1,
-		}));
-		expect(sumCountsByMonth(days)).toEqual([
-			{ date: "2026-01-01", views: 4, clicks: 2 },
-			{ date: "2027-01-01", views: 2, clicks: 1 },
-		]);
 	});
 });

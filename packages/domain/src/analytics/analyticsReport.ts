@@ -70,16 +70,7 @@ export function hasEvents({ views, clicks }: EventCounts): boolean {
 	return views + clicks > 0;
 }
 
-/** Sums `days` per calendar month. Each result is dated the first of its month. */
-export function sumCountsByMonth(days: readonly DatedCounts[]): DatedCounts[] {
-	const daysByMonth = groupBy(days, ({ date }) => date.slice(0, "YYYY-MM".length));
-	return Object.entries(daysByMonth).map(([month, monthDays]) => ({
-		date: `${month}-01`,
-		...sumEventCounts(monthDays),
-	}));
-}
-
-function sumEventCounts(counts: readonly EventCounts[]): EventCounts {
+export function sumEventCounts(counts: readonly EventCounts[]): EventCounts {
 	return {
 		views: sumBy(counts, ({ views }) => views),
 		clicks: sumBy(counts, ({ clicks }) => clicks),

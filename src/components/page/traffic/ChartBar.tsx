@@ -10,11 +10,12 @@ interface ChartBarProps {
 	counts: EventCounts;
 	/** The count that fills the chart's height. */
 	maxCount: number;
+	isSelected: boolean;
 	isDimmed: boolean;
 }
 
 /** Views and clicks, overlaid from one baseline. */
-export function ChartBar({ counts, maxCount, isDimmed }: ChartBarProps): ReactNode {
+export function ChartBar({ counts, maxCount, isSelected, isDimmed }: ChartBarProps): ReactNode {
 	const styles = useStyles();
 	const { colors } = useTheme();
 	// Clicks can exceed views, and the shorter bar must be in front.
@@ -23,6 +24,7 @@ export function ChartBar({ counts, maxCount, isDimmed }: ChartBarProps): ReactNo
 	const visibleSeries = seriesOrder.filter((series) => counts[series] > 0);
 	return (
 		<View style={[styles.column, isDimmed && styles.dimmed]}>
+			{isSelected && <View style={styles.guideLine} />}
 			{visibleSeries.length === 0 && <View style={styles.bar} />}
 			{visibleSeries.map((series) => (
 				<View
@@ -43,6 +45,14 @@ export function ChartBar({ counts, maxCount, isDimmed }: ChartBarProps): ReactNo
 const useStyles = createThemedStyles(({ colors }) => ({
 	column: { flex: 1 },
 	dimmed: { opacity: 0.35 },
+	// The negative margin extends the line to the chip above the chart.
+	guideLine: {
+		flex: 1,
+		alignSelf: "center",
+		width: 1,
+		marginTop: -12,
+		backgroundColor: colors.textPrimary,
+	},
 	bar: {
 		position: "absolute",
 		bottom: 0,

@@ -52,7 +52,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		minHeight: 28,
 		paddingStart: 12,
 		paddingEnd: 9,
-		borderRadius: RADII.full,
+		borderRadius: RADII.tile,
 		backgroundColor: colors.textPrimary,
 	},
 }));

@@ -40,7 +40,10 @@ export function TrafficCard({ report, hasClickRate = false }: TrafficCardProps):
 				hasClickRate={hasClickRate}
 			/>
 			<View>
-				<View style={[styles.captionRow, selectedPeriod && styles.hidden]}>
+				<View
+					aria-hidden={selectedPeriod !== undefined}
+					style={[styles.captionRow, selectedPeriod && styles.hidden]}
+				>
 					<Text variant="caption" color="textSecondary" style={styles.caption}>
 						{changes.views === undefined
 							? t("analytics.chart.hint")

@@ -59,13 +59,14 @@ export function TrafficChart({
 		selectIndex(selectedIndex + (nativeEvent.actionName === "increment" ? 1 : -1));
 	}
 
+	// handleTouch sets React state, so disableReanimated keeps it on the JavaScript thread.
 	const tapGesture = useTapGesture({
-		runOnJS: true,
+		disableReanimated: true,
 		maxDistance: DRAG_THRESHOLD,
 		onActivate: handleTouch,
 	});
 	const panGesture = usePanGesture({
-		runOnJS: true,
+		disableReanimated: true,
 		activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
 		failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
 		onUpdate: handleTouch,
@@ -91,7 +92,7 @@ export function TrafficChart({
 								views: formatNumber(selectedPeriod.views),
 								clicks: formatNumber(selectedPeriod.clicks),
 							})
-						: t("analytics.export.total")
+						: t("analytics.total")
 				}
 				accessibilityActions={ACCESSIBILITY_ACTIONS}
 				onAccessibilityAction={handleAccessibilityAction}
@@ -106,6 +107,7 @@ export function TrafficChart({
 							key={period.date}
 							counts={period}
 							maxCount={maxCount}
+							isSelected={period === selectedPeriod}
 							isDimmed={selectedPeriod !== undefined && period !== selectedPeriod}
 						/>
 					))}

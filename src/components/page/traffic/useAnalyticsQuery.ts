@@ -1,12 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
-import { keepPreviousData, type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { type AnalyticsRange, type CallableResponse, hasEvents } from "@wijha/domain";
 import { useServices } from "@/services/services";
 import { useIsOnline } from "@/stores/connectionStore";
 import { usePageStore } from "@/stores/pageStore";
 
 const STALE_TIME_MS = 5000;
-/** An empty report costs three reads, so it is polled until the first visit arrives. */
+/** An empty report costs only a few reads, so it is polled until the first visit arrives. */
 const EMPTY_REPORT_POLL_INTERVAL_MS = 10_000;
 
 export type AnalyticsQuery = UseQueryResult<CallableResponse<"getAnalytics">>;
@@ -22,7 +22,9 @@ export function useAnalyticsQuery(rangeDays: AnalyticsRange): AnalyticsQuery {
 		queryFn: () => callFunction("getAnalytics", { rangeDays }),
 		enabled: handle !== null && isOnline && isFocused,
 		staleTime: STALE_TIME_MS,
-		placeholderData: isOnline ? keepPreviousData : undefined,
+		// The previous range's chart stays while the next one loads. An empty one would wrongly say "No visits yet".
+		placeholderData: (previous) =>
+			isOnline && previous?.ok && hasEvents(previous.value.totals) ? previous : undefined,
 		refetchInterval: ({ state: { data } }) =>
 			status === "published" && data?.ok && !hasEvents(data.value.totals)
 				? EMPTY_REPORT_POLL_INTERVAL_MS

@@ -18,7 +18,9 @@ export function ClaimHandleCard(): ReactNode {
 				<Text role="heading" variant="heading">
 					{t("dashboard.claim.title")}
 				</Text>
-				<Text color="textSecondary">{t("dashboard.claim.message")}</Text>
+				<Text variant="caption" color="textSecondary">
+					{t("dashboard.claim.message")}
+				</Text>
 			</PageSummary>
 			<HandleField form={form} />
 			<Button label={t("handle.claim")} onPress={form.submitHandle} isLoading={form.isSubmitting} />

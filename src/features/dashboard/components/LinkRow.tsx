@@ -1,29 +1,27 @@
-import { formatLinkTarget, type LinkBlock, resolveLinkLabel } from "@wijha/domain";
-import type { TFunction } from "i18next";
+import { type LinkBlock, resolveLinkLabel } from "@wijha/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { BlockCaption } from "@/components/page/BlockCaption";
 import { BlockIcon } from "@/components/page/BlockIcon";
+import type { BlockStatus } from "@/components/page/blockStatus";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { isolateLtr } from "@/lib/bidi";
 import { formatNumber } from "@/lib/formatNumber";
 import { useSettingsStore } from "@/stores/settingsStore";
-import type { ColorName } from "@/theme";
 
 interface LinkRowProps {
 	link: LinkBlock;
 	/** The clicks of the last 7 days. */
 	clickCount: number;
-	isHiddenByPlan: boolean;
+	status: BlockStatus;
 	onPress(): void;
 }
 
-export function LinkRow({ link, clickCount, isHiddenByPlan, onPress }: LinkRowProps): ReactNode {
+export function LinkRow({ link, clickCount, status, onPress }: LinkRowProps): ReactNode {
 	const { t } = useTranslation();
 	const language = useSettingsStore((settings) => settings.appLanguage);
-	const caption = getCaption(link, isHiddenByPlan, t);
 	return (
 		<Touchable onPress={onPress} style={styles.row}>
 			<IconTile>
@@ -33,9 +31,7 @@ export function LinkRow({ link, clickCount, isHiddenByPlan, onPress }: LinkRowPr
 				<Text variant="row" numberOfLines={1}>
 					{resolveLinkLabel(link, language).text}
 				</Text>
-				<Text variant="caption" color={caption.color} numberOfLines={1}>
-					{caption.text}
-				</Text>
+				<BlockCaption block={link} status={status} />
 			</View>
 			{clickCount > 0 && (
 				<View>
@@ -49,17 +45,6 @@ export function LinkRow({ link, clickCount, isHiddenByPlan, onPress }: LinkRowPr
 			)}
 		</Touchable>
 	);
-}
-
-function getCaption(
-	link: LinkBlock,
-	isHiddenByPlan: boolean,
-	t: TFunction,
-): { text: string; color: ColorName } {
-	if (isHiddenByPlan) return { text: t("page.hiddenByPlan"), color: "warning" };
-	if (link.hidden) return { text: t("page.hidden"), color: "textSecondary" };
-	if (link.target === null) return { text: t("dashboard.links.needsAddress"), color: "warning" };
-	return { text: isolateLtr(formatLinkTarget(link.linkKind, link.target)), color: "textSecondary" };
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { buildPageUrl, formatDisplayUrl, type PageStatus } from "@wijha/domain";
+import { formatPageAddress, type PageStatus } from "@wijha/domain";
 import Copy from "lucide-react-native/icons/copy";
 import Globe from "lucide-react-native/icons/globe";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
@@ -27,10 +27,12 @@ export function OwnerPageCard({
 	const { t } = useTranslation();
 	const { publicBaseUrl } = useServices();
 	const copyPageLink = useCopyPageLink(handle);
+	// The zero-width space lets a long address wrap before the handle rather than inside it.
+	const address = formatPageAddress(publicBaseUrl, `\u200b${handle}`);
 	return (
 		<PageCard action={<StatusAction status={status} />}>
 			<Text variant="figure" color="textSecondary">
-				{isolateLtr(formatDisplayUrl(buildPageUrl(publicBaseUrl, handle)))}
+				{isolateLtr(address)}
 			</Text>
 			{status === "draft" && (
 				<Text variant="caption" color="textSecondary">

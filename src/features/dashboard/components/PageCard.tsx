@@ -19,8 +19,7 @@ interface PageCardProps {
 export function PageCard({ action, children }: PageCardProps): ReactNode {
 	const language = useSettingsStore((settings) => settings.appLanguage);
 	const pageName = usePageStore(
-		({ content, publication }) =>
-			resolvePageName(content.page, language, publication.handle ?? undefined).text,
+		({ content }) => resolvePageName(content.page, language, undefined).text,
 	);
 	return (
 		<Card isRaised style={styles.card}>
