@@ -145,6 +145,22 @@ test("dragging reorders rows, and scrolls the list at its edge", async ({ page }
 	await expect.poll(async () => (await readServerBlockIds(uid)).at(-1)).toBe("link-2");
 });
 
+test("a dragged row stays under the pointer after the header's height changes", async ({
+	page,
+}) => {
+	await openEditor(page, { content: createTestContent({ blocks: createTestLinks(6) }) });
+	await page.getByRole("switch", { name: "Show Link 1" }).click();
+	await expect(page.getByRole("button", { name: "See plans" })).toBeHidden();
+	// During a drag the last match is the lifted copy.
+	const handle = page.getByLabel("Reorder Link 2").last();
+	const readHandleTop = async () => Math.round((await handle.boundingBox()).y);
+	const startTop = await readHandleTop();
+
+	await startRowDrag(page, "Link 2", 20);
+
+	await expect.poll(readHandleTop).toBeCloseTo(startTop + 20, -1);
+});
+
 test("an avatar is uploaded within the size limits and without its metadata", async ({ page }) => {
 	const { uid } = await openEditor(page, {});
 	// Random pixels are the hardest image to compress.

@@ -8,7 +8,13 @@ import {
 	useRef,
 	useState,
 } from "react";
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import {
+	type LayoutChangeEvent,
+	type NativeScrollEvent,
+	type NativeSyntheticEvent,
+	StyleSheet,
+	View,
+} from "react-native";
 import { useAnimatedRef, useSharedValue } from "react-native-reanimated";
 import { playHaptic } from "@/lib/haptics";
 import { SIZES } from "@/theme";
@@ -57,6 +63,8 @@ export function SortableList<Item extends { id: string }>({
 }: SortableListProps<Item>): ReactNode {
 	const listRef = useAnimatedRef<FlashListRef<Item>>();
 	const headerHeightRef = useRef(0);
+	// FlashList's own offset is wrong from a change of the header's height until the next scroll event.
+	const scrollOffsetRef = useRef(0);
 	const phase = useSharedValue<DragPhase>("idle");
 	const pointerOffsetY = useSharedValue(0);
 	const pendingMove = useSharedValue<PendingMove | null>(null);
@@ -80,7 +88,7 @@ export function SortableList<Item extends { id: string }>({
 		}
 		const cellHeights = list.props.data.map((listItem) => getRowHeight(listItem) + rowGap);
 		const viewportHeight = list.getWindowSize().height;
-		const startScrollOffset = list.getAbsoluteLastScrollOffset();
+		const startScrollOffset = scrollOffsetRef.current;
 		const lastRowBottom = headerHeightRef.current + sum(cellHeights);
 		const layout = {
 			fromIndex,
@@ -106,6 +114,10 @@ export function SortableList<Item extends { id: string }>({
 
 	function handleHeaderLayout(event: LayoutChangeEvent): void {
 		headerHeightRef.current = event.nativeEvent.layout.height;
+	}
+
+	function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+		scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
 	}
 
 	function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
@@ -139,6 +151,7 @@ export function SortableList<Item extends { id: string }>({
 					ListHeaderComponent={<View onLayout={handleHeaderLayout}>{header}</View>}
 					ListFooterComponent={footer}
 					ListEmptyComponent={emptyState}
+					onScroll={handleScroll}
 					scrollEnabled={drag === null}
 					maintainVisibleContentPosition={{ disabled: true }}
 					contentContainerStyle={{
