@@ -10,7 +10,7 @@ import {
 } from "../page";
 import { PLAN_LIMITS, type Plan, type PlanLimitName } from "./planLimits";
 
-const COUNTED_LIMITS = ["links", "sections", "menuCategories", "menuItems"] as const;
+export const COUNTED_LIMITS = ["links", "sections", "menuCategories", "menuItems"] as const;
 const CUSTOM_THEME_FIELDS = ["bgColor", "accentColor", "fontAr", "fontEn"] as const;
 
 /** The page fields that make every colour and font follow the preset. */
