@@ -29,7 +29,7 @@ export function ErrorState({
 	);
 }
 
-export function OfflineState(): ReactNode {
+function OfflineState(): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<EmptyState

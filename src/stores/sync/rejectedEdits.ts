@@ -5,7 +5,7 @@ import { PAGE_DOCUMENT_ID, type RejectionReason } from "./pageController";
 import type { QueuedEdit, ReplicaState } from "./replicaState";
 
 /** At this count an edit is no longer resent automatically, and its row offers Retry and Discard. */
-export const MAX_REJECTION_COUNT = 3;
+const MAX_REJECTION_COUNT = 3;
 
 export function getRejectionCount({ rejection }: QueuedEdit): number {
 	return rejection?.count ?? 0;
