@@ -71,6 +71,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		height: "100%",
 		opacity: 0.02,
 		color: "transparent",
+		// With text this small, a tap anywhere puts the caret after the last digit.
+		fontSize: 1,
 		outlineStyle: "solid",
 		outlineWidth: 0,
 	},

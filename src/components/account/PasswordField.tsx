@@ -9,13 +9,18 @@ import { TextField, type TextFieldProps } from "@/components/ui/TextField";
 import { type CredentialField, useTextFieldProps } from "./credentialFields";
 
 interface PasswordFieldProps
-	extends Pick<TextFieldProps, "label" | "ref" | "autoFocus" | "onSubmitEditing"> {
+	extends Pick<TextFieldProps, "label" | "error" | "ref" | "autoFocus" | "onSubmitEditing"> {
 	field: CredentialField;
 	/** Tells password managers whether to fill a stored password or suggest one. */
 	kind: "currentPassword" | "newPassword";
 }
 
-export function PasswordField({ field, kind, ...inputProps }: PasswordFieldProps): ReactNode {
+export function PasswordField({
+	field,
+	kind,
+	error,
+	...inputProps
+}: PasswordFieldProps): ReactNode {
 	const { t } = useTranslation();
 	const fieldProps = useTextFieldProps(field);
 	const [isVisible, setIsVisible] = useState(false);
@@ -24,6 +29,7 @@ export function PasswordField({ field, kind, ...inputProps }: PasswordFieldProps
 		<TextField
 			{...inputProps}
 			{...fieldProps}
+			error={fieldProps.error ?? error}
 			hint={isNew ? t("auth.fields.newPasswordHint", PASSWORD_LIMITS) : undefined}
 			direction="ltr"
 			secureTextEntry={!isVisible}

@@ -64,14 +64,17 @@ export function SignInCodeForm({ email, onSignedIn }: SignInCodeFormProps): Reac
 
 	return (
 		<View style={styles.form}>
-			<Text color="textSecondary" style={styles.message}>
-				{t("auth.code.sentMessage", {
-					email: isolateLtr(email),
-					lifetimeMinutes: SIGN_IN_CODE_LIFETIME_MINUTES,
-				})}
-			</Text>
+			<View style={styles.message}>
+				<Text color="textSecondary">{t("auth.code.sentMessage")}</Text>
+				<Text variant="row">{isolateLtr(email)}</Text>
+			</View>
 			<CodeField code={code} onChange={handleCodeChange} isInvalid={codeError !== undefined} />
 			<View aria-live="polite" style={styles.status}>
+				{verification.isIdle && (
+					<Text variant="caption" color="textSecondary" align="center">
+						{t("auth.code.lifetime", { minuteCount: SIGN_IN_CODE_LIFETIME_MINUTES })}
+					</Text>
+				)}
 				{isChecking && (
 					<ActivityIndicator aria-label={t("auth.code.checking")} color={colors.accent} />
 				)}

@@ -120,12 +120,10 @@ describe("Change password", () => {
 
 	it("accepts an emailed code in place of the current password", async () => {
 		const { callFunction } = await renderSettings();
-		callFunction
-			.mockResolvedValueOnce(null)
-			.mockResolvedValueOnce({
-				ok: true,
-				value: { customToken: "token", isPasswordRemoved: false },
-			});
+		callFunction.mockResolvedValueOnce(null).mockResolvedValueOnce({
+			ok: true,
+			value: { customToken: "token", isPasswordRemoved: false },
+		});
 		await pressButton("Change password");
 		await pressButton("Email me a code instead");
 		await fillField("Code", "012345");

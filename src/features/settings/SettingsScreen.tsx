@@ -25,6 +25,9 @@ import { SignOutRow } from "./components/SignOutRow";
 export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): ReactNode {
 	const { t } = useTranslation();
 	const plan = usePlan();
+	const isPlanKnown = useAccountStore(
+		({ session, user }) => session.status === "guest" || user !== null,
+	);
 	const account = useAccountStore(({ session }) =>
 		session.status === "signedIn" ? session : null,
 	);
@@ -40,7 +43,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<"Settings">): Re
 						<Row
 							icon={Gem}
 							title={t("settings.plan")}
-							value={t(`plans.names.${plan}`)}
+							value={isPlanKnown ? t(`plans.names.${plan}`) : undefined}
 							onPress={() => navigation.navigate("Plans")}
 						/>
 						{account && <ChangePasswordRow email={account.email} />}

@@ -9,7 +9,6 @@ import { PasswordField } from "@/components/account/PasswordField";
 import { SignInCodeForm } from "@/components/account/SignInCodeForm";
 import { useRequestForm } from "@/components/account/useRequestForm";
 import { useSendSignInCode } from "@/components/account/useSendSignInCode";
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { FormSheet } from "@/components/ui/sheets/FormSheet";
 import { Text } from "@/components/ui/Text";
@@ -50,6 +49,7 @@ export function ConfirmIdentitySheet({
 		if (confirmation) reportConfirmation(confirmation);
 	}, [confirmation]);
 
+	const isPasswordWrong = findAuthRefusal(error) === "wrongCredentials";
 	const title = t("settings.confirmIdentity.title");
 	if (codeRequest.isSuccess) {
 		return (
@@ -64,11 +64,7 @@ export function ConfirmIdentitySheet({
 			onClose={onClose}
 			footer={
 				<>
-					{findAuthRefusal(error) === "wrongCredentials" ? (
-						<Banner tone="error" message={t("auth.errors.wrongPassword")} />
-					) : (
-						<AuthErrorBanner error={error} onRetry={submitForm} />
-					)}
+					{!isPasswordWrong && <AuthErrorBanner error={error} onRetry={submitForm} />}
 					<Button {...submitButton} isLoading={isPending} onPress={submitForm} />
 				</>
 			}
@@ -82,6 +78,7 @@ export function ConfirmIdentitySheet({
 						field={field}
 						kind="currentPassword"
 						label={t("auth.fields.currentPassword")}
+						error={isPasswordWrong ? t("auth.errors.wrongPassword") : undefined}
 						autoFocus
 						onSubmitEditing={submitForm}
 					/>

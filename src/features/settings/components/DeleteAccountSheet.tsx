@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { HANDLE_HOLD_DAYS } from "@wijha/domain";
+import { compact } from "es-toolkit";
 import CreditCard from "lucide-react-native/icons/credit-card";
-import Link from "lucide-react-native/icons/link";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
@@ -14,7 +14,7 @@ import { removeDeletedAccount } from "@/stores/session";
 import { useSignOut } from "../hooks/useSignOut";
 import { ConfirmIdentitySheet } from "./ConfirmIdentitySheet";
 
-/** The server continues after this timeout, and a repeated request waits for the rest. */
+/** The server continues after this timeout, and the request can be repeated. */
 const DELETION_TIMEOUT_MS = 120_000;
 
 interface DeleteAccountSheetProps {
@@ -77,25 +77,22 @@ export function DeleteAccountSheet({
 			</ConfirmSheet>
 		);
 	}
+
+	const handleNotice =
+		handle &&
+		t("settings.deleteAccount.handleNotice", {
+			handle: isolateLtr(handle),
+			dayCount: HANDLE_HOLD_DAYS,
+		});
 	return (
 		<ConfirmSheet
 			title={t(`settings.deleteAccount.${deletion.isPending ? "deletingTitle" : "confirmTitle"}`)}
-			message={t("settings.deleteAccount.confirmMessage")}
+			message={compact([t("settings.deleteAccount.confirmMessage"), handleNotice]).join("\n\n")}
 			confirmLabel={t(`settings.deleteAccount.${deletion.isPending ? "deleting" : "confirm"}`)}
 			isLoading={deletion.isPending}
 			onConfirm={deletion.mutate}
 			onClose={onClose}
 		>
-			{handle !== null && (
-				<Banner
-					tone="neutral"
-					icon={Link}
-					message={t("settings.deleteAccount.handleNotice", {
-						handle: isolateLtr(handle),
-						dayCount: HANDLE_HOLD_DAYS,
-					})}
-				/>
-			)}
 			<Banner
 				tone="warning"
 				icon={CreditCard}
