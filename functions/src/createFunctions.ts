@@ -1,3 +1,4 @@
+import type { HttpsOptions } from "firebase-functions/https";
 import { createAccountFunctions } from "./accounts";
 import { createAnalyticsFunctions } from "./analytics";
 import { createAssistantFunctions } from "./assistant";
@@ -19,7 +20,10 @@ export type CloudFunctions = ReturnType<typeof createAccountFunctions> &
 	ReturnType<typeof createPublicSiteFunctions>;
 
 /** Defines every Cloud Function. getDependencies is first called by a request, never during deployment. */
-export function createFunctions(getDependencies: () => Dependencies): CloudFunctions {
+export function createFunctions(
+	getDependencies: () => Dependencies,
+	publicSiteOptions: HttpsOptions = {},
+): CloudFunctions {
 	const context = createFunctionContext(getDependencies);
 	return {
 		...createAccountFunctions(context),
@@ -29,6 +33,6 @@ export function createFunctions(getDependencies: () => Dependencies): CloudFunct
 		...createCrashFunctions(context),
 		...createMediaFunctions(context),
 		...createPageFunctions(context),
-		...createPublicSiteFunctions(context),
+		...createPublicSiteFunctions(context, publicSiteOptions),
 	};
 }

@@ -6,30 +6,16 @@ import { setGlobalOptions } from "firebase-functions/options";
 import { defineInt, defineSecret, defineString } from "firebase-functions/params";
 import { createChatCompletionsModel } from "./assistant/chatCompletionsModel";
 import { createStoreReceiptVerifier } from "./billing/storeReceiptVerifier";
-import { parseConfig } from "./config";
+import { PARAMETER_SCHEMAS, parseConfig, SECRET_SCHEMAS } from "./config";
 import { createFunctions } from "./createFunctions";
 import type { Dependencies } from "./dependencies";
 import { createMailSender } from "./mail/mailSender";
 
 // A declared parameter without a value stops `firebase deploy`. At run time each is an environment variable.
-defineString("PUBLIC_BASE_URL");
-defineString("SUPPORT_EMAIL");
-defineString("APP_BUNDLE_ID");
-defineString("APP_STORE_ISSUER_ID");
-defineString("APP_STORE_KEY_ID");
-defineString("MAIL_FROM");
-defineString("ASSISTANT_URL");
-defineString("ASSISTANT_MODEL");
-defineInt("GUEST_ASSISTANT_DAILY_LIMIT");
-defineInt("TRUSTED_PROXY_COUNT");
+for (const name of Object.keys(PARAMETER_SCHEMAS)) defineString(name);
 setGlobalOptions({
 	region: defineString("REGION"),
-	secrets: [
-		defineSecret("HMAC_SECRET"),
-		defineSecret("SMTP_URL"),
-		defineSecret("ASSISTANT_API_KEY"),
-		defineSecret("APP_STORE_PRIVATE_KEY"),
-	],
+	secrets: Object.keys(SECRET_SCHEMAS).map((name) => defineSecret(name)),
 });
 
 const getDependencies = once((): Dependencies => {
@@ -58,4 +44,6 @@ const getDependencies = once((): Dependencies => {
 // Deployment loads this module without it, before any secret has a value.
 if (process.env.FUNCTION_TARGET) getDependencies();
 
-module.exports = createFunctions(getDependencies);
+module.exports = createFunctions(getDependencies, {
+	minInstances: defineInt("PUBLIC_SITE_MIN_INSTANCES", { default: 1 }),
+});
