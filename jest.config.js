@@ -55,6 +55,7 @@ function createScreenProject(platform) {
 
 module.exports = {
 	testTimeout: 60_000,
+	maxWorkers: "100%",
 	projects: [
 		createNodeProject("unit", ["packages", "src", "dev"]),
 		createNodeProject("emulator", ["functions", "tests"]),

@@ -47,18 +47,18 @@ export async function startStack(options: StackOptions): Promise<Stack> {
 
 	const { commands, result } = startProcesses(options);
 	const exit = Promise.allSettled([result]).then(() => functionsBuild.dispose());
-	const stop = async (): Promise<void> => {
+	const stopStack = async (): Promise<void> => {
 		for (const command of commands) command.kill("SIGINT");
 		await exit;
 	};
 	const isReady = await Promise.race([isStackRunning(START_TIMEOUT_MS), exit.then(() => false)]);
 	if (!isReady) {
-		await stop();
+		await stopStack();
 		throw new Error(
 			`A process exited, or these did not answer within ${START_TIMEOUT_MS} ms: ${READINESS_RESOURCES.join(", ")}`,
 		);
 	}
-	return { exit, stop };
+	return { exit, stop: stopStack };
 }
 
 export function isStackRunning(timeoutMs = PROBE_TIMEOUT_MS): Promise<boolean> {

@@ -1,4 +1,4 @@
-import { TimeoutError } from "es-toolkit/error";
+import { TimeoutError } from "es-toolkit";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
