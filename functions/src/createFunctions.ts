@@ -22,7 +22,7 @@ export type CloudFunctions = ReturnType<typeof createAccountFunctions> &
 /** Defines every Cloud Function. getDependencies is first called by a request, never during deployment. */
 export function createFunctions(
 	getDependencies: () => Dependencies,
-	publicSiteOptions: HttpsOptions = {},
+	publicSiteOptions?: HttpsOptions,
 ): CloudFunctions {
 	const context = createFunctionContext(getDependencies);
 	return {

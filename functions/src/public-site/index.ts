@@ -5,7 +5,7 @@ import { createSiteHandler } from "./siteHandler";
 
 export function createPublicSiteFunctions(
 	{ getDependencies }: FunctionContext,
-	options: HttpsOptions,
+	options: HttpsOptions = {},
 ): {
 	servePublicSite: HttpsFunction;
 } {
