@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { renderScreen } from "@/test/renderScreen";
+import { pressButton } from "@/test/userActions";
 import { ResendCodeButton } from "./ResendCodeButton";
-import { pressButton } from "./test/formActions";
 
 const EMAIL = "owner@example.com";
 

@@ -9,10 +9,18 @@ import { Touchable } from "./Touchable";
 
 const INDICATOR_INSET = 4;
 
+interface SegmentOption<Value> {
+	value: Value;
+	label: string;
+	icon?: LucideIcon;
+	/** Tells screen readers what `icon` shows, such as that the option is locked. */
+	accessibilityHint?: string;
+}
+
 interface SegmentedControlProps<Value> {
 	/** Read by screen readers. */
 	label: string;
-	options: readonly { value: Value; label: string; icon?: LucideIcon }[];
+	options: readonly SegmentOption<Value>[];
 	value: Value;
 	onChange(value: NoInfer<Value>): void;
 }
@@ -45,6 +53,7 @@ export function SegmentedControl<Value extends string | number>({
 						key={option.value}
 						role="radio"
 						aria-checked={isChecked}
+						accessibilityHint={option.accessibilityHint}
 						haptic="selection"
 						onPress={() => onChange(option.value)}
 						style={styles.segment}

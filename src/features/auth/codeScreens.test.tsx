@@ -1,11 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 import { createTestContent, createTestLinks, createTestUser } from "@wijha/domain/test";
 import { AppState } from "react-native";
-import { fillField, pressButton } from "@/components/account/test/formActions";
 import { useAccountStore } from "@/stores/accountStore";
 import { createFirebaseError } from "@/stores/test/fakeServer";
 import { mockPageController } from "@/test/pageController";
 import { renderScreen } from "@/test/renderScreen";
+import { fillField, pressButton } from "@/test/userActions";
 import { AccountPrompts } from "./AccountPrompts";
 import { ForgotPasswordScreen } from "./ForgotPasswordScreen";
 import { setNewPasswordOffer, useNewPasswordOffer } from "./newPasswordOffer";

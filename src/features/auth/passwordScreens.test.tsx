@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { TimeoutError } from "es-toolkit";
 import { Linking } from "react-native";
-import { fillField, pressButton } from "@/components/account/test/formActions";
 import { useAccountStore } from "@/stores/accountStore";
 import { createFirebaseError } from "@/stores/test/fakeServer";
 import { renderScreen } from "@/test/renderScreen";
+import { fillField, pressButton } from "@/test/userActions";
 import { CreateAccountScreen } from "./CreateAccountScreen";
 import { SignInScreen } from "./SignInScreen";
 import { WelcomeScreen } from "./WelcomeScreen";

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createTestUser } from "@wijha/domain/test";
 import { createTestBillingService, TEST_RECEIPT } from "@/test/billingService";
 import { renderScreen } from "@/test/renderScreen";
+import { pressButton, selectOption } from "@/test/userActions";
 import { PlansScreen } from "./PlansScreen";
 
 const GRANTED_RESPONSE = { ok: true, value: { productId: "wijha.starter.year", state: "active" } };
@@ -34,10 +35,6 @@ function renderSubscribedPlans(fields) {
 	});
 }
 
-async function pressButton(name) {
-	await fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
-}
-
 describe("PlansScreen", () => {
 	it("names the limit that opened it", async () => {
 		await renderPlans({ params: { limit: "links" } });
@@ -58,7 +55,7 @@ describe("PlansScreen", () => {
 
 	it("shows the store's price and renewal terms for the selected period", async () => {
 		await renderPlans();
-		await fireEvent.press(screen.getByRole("radio", { name: "Monthly" }));
+		await selectOption("Monthly");
 		expect(await screen.findByText(/\$2\.99. a month\. Renews until you cancel/)).toBeOnTheScreen();
 	});
 

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createTestContent, createTestLinks, createTestUser } from "@wijha/domain/test";
 import { Linking } from "react-native";
-import { fillField, pressButton } from "@/components/account/test/formActions";
 import { useAccountStore } from "@/stores/accountStore";
 import { createFirebaseError } from "@/stores/test/fakeServer";
 import { createTestBackendServices } from "@/test/backendServices";
 import { renderScreen, type ScreenOptions } from "@/test/renderScreen";
+import { fillField, pressButton } from "@/test/userActions";
 import { DARK_THEME } from "@/theme";
 import { SettingsScreen } from "./SettingsScreen";
 

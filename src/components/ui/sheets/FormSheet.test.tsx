@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { BackHandler, Platform } from "react-native";
 import { renderScreen } from "@/test/renderScreen";
+import { fillField, pressButton } from "@/test/userActions";
 import { TextField } from "../TextField";
 import { FormSheet } from "./FormSheet";
 
@@ -22,14 +23,6 @@ function NameSheet() {
 	);
 }
 
-function pressButton(name: string) {
-	return fireEvent.press(screen.getByRole("button", { name }));
-}
-
-function typeName(name: string) {
-	return fireEvent.changeText(screen.getByLabelText("Name"), name);
-}
-
 describe("FormSheet", () => {
 	it("closes at once without unsaved changes", async () => {
 		await renderScreen(NameSheet);
@@ -39,14 +32,14 @@ describe("FormSheet", () => {
 
 	it("asks before discarding unsaved changes", async () => {
 		await renderScreen(NameSheet);
-		await typeName("Dallah");
+		await fillField("Name", "Dallah");
 		await pressButton("Close");
 		expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
 	});
 
 	it("keeps the typed text after Keep editing", async () => {
 		await renderScreen(NameSheet);
-		await typeName("Dallah");
+		await fillField("Name", "Dallah");
 		await pressButton("Close");
 		await pressButton("Keep editing");
 		expect(screen.getByLabelText("Name")).toHaveDisplayValue("Dallah");
@@ -54,7 +47,7 @@ describe("FormSheet", () => {
 
 	it("keeps the typed text while another screen covers it", async () => {
 		const { navigationRef } = await renderScreen(NameSheet);
-		await typeName("Dallah");
+		await fillField("Name", "Dallah");
 		await act(() => navigationRef.navigate("Plans"));
 		await act(() => navigationRef.goBack());
 		expect(screen.getByLabelText("Name")).toHaveDisplayValue("Dallah");
@@ -72,7 +65,7 @@ describe("FormSheet", () => {
 
 	it("names the limit when a field's text exceeds maxLength", async () => {
 		await renderScreen(NameSheet);
-		await typeName("Dallah Coffee");
+		await fillField("Name", "Dallah Coffee");
 		expect(screen.getByRole("alert")).toHaveTextContent("Use 6 characters or fewer.");
 	});
 });

@@ -1,29 +1,21 @@
-import { buildSiteUrl } from "@wijha/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useOpenSitePage } from "@/components/account/useOpenSitePage";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useServices } from "@/services/services";
-import { useSettingsStore } from "@/stores/settingsStore";
 import { SIZES } from "@/theme";
 
 export function StoreLinks({ onRestore }: { onRestore(): void }): ReactNode {
 	const { t } = useTranslation();
-	const { publicBaseUrl } = useServices();
-	const appLanguage = useSettingsStore((settings) => settings.appLanguage);
+	const openSitePage = useOpenSitePage();
 	return (
 		<View style={styles.row}>
 			<Touchable onPress={onRestore} style={styles.link}>
 				<Text variant="captionMedium">{t("plans.restore")}</Text>
 			</Touchable>
 			{(["terms", "privacy"] as const).map((route) => (
-				<Touchable
-					key={route}
-					role="link"
-					onPress={() => Linking.openURL(buildSiteUrl(publicBaseUrl, route, appLanguage))}
-					style={styles.link}
-				>
+				<Touchable key={route} role="link" onPress={() => openSitePage(route)} style={styles.link}>
 					<Text variant="captionMedium">{t(`plans.${route}`)}</Text>
 				</Touchable>
 			))}

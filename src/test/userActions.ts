@@ -1,0 +1,18 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+/** Waits until the control is shown and enabled, then presses it. */
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+	await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+	return pressControl("button", name);
+}
+
+export function selectOption(name: string | RegExp): Promise<void> {
+	return pressControl("radio", name);
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+	await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
