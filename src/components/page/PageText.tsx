@@ -1,7 +1,7 @@
 import type { FontId, PageFontWeight } from "@wijha/domain";
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "@/components/ui/Text";
-import { usePageFontFamily } from "./usePageFontFamily";
+import { usePageFontFamily } from "./design/usePageFontFamily";
 
 interface PageTextProps extends TextProps {
 	fontId: FontId;

@@ -1,7 +1,7 @@
 import type { FontId, PageFontWeight } from "@wijha/domain";
 import type { FontSource } from "@wijha/page-renderer";
 import { Asset } from "expo-asset";
-import { PAGE_FONT_MODULES } from "@/components/page/pageFontModules";
+import { PAGE_FONT_MODULES } from "@/components/page/design/pageFontModules";
 import type { DeviceServices } from "@/services/device/deviceServices";
 
 type ReadFileBase64 = DeviceServices["readFileBase64"];

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PageLoadBoundary } from "@/components/page/PageLoadBoundary";
-import { PageStatusBadge } from "@/components/page/PageStatusBadge";
+import { PageStatusBadge } from "@/components/page/publishing/PageStatusBadge";
 import { SignUpPrompt } from "@/components/page/SignUpPrompt";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";

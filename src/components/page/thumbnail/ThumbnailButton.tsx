@@ -7,8 +7,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useLayoutDirection } from "@/theme";
 import { BlockIcon } from "../BlockIcon";
-import { usePageDesign } from "../PageDesignContext";
-import { PageDesignText } from "../PageDesignText";
+import { usePageDesign } from "../design/PageDesignContext";
+import { PageDesignText } from "../design/PageDesignText";
 import { ThumbnailSurface } from "./ThumbnailSurface";
 
 interface ThumbnailButtonProps {

@@ -15,8 +15,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADII } from "@/theme";
 import { Avatar } from "../Avatar";
-import { usePageDesign } from "../PageDesignContext";
-import { PageDesignText } from "../PageDesignText";
+import { usePageDesign } from "../design/PageDesignContext";
+import { PageDesignText } from "../design/PageDesignText";
 import { ThumbnailSurface } from "./ThumbnailSurface";
 
 const OPEN_INDICATOR_COLOR = "#22A060";

@@ -9,8 +9,8 @@ import { PAGE_STRINGS, type VisibleMenu } from "@wijha/page-renderer";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADII } from "@/theme";
-import { usePageDesign } from "../PageDesignContext";
-import { PageDesignText } from "../PageDesignText";
+import { usePageDesign } from "../design/PageDesignContext";
+import { PageDesignText } from "../design/PageDesignText";
 import { PageImage } from "../PageImage";
 import { ThumbnailSurface } from "./ThumbnailSurface";
 

@@ -2,7 +2,7 @@ import { BUTTON_RADII } from "@wijha/domain";
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 import { RADII } from "@/theme";
-import { usePageDesign } from "../PageDesignContext";
+import { usePageDesign } from "../design/PageDesignContext";
 
 interface ThumbnailSurfaceProps extends Pick<ViewProps, "style" | "children"> {
 	shape: "button" | "card" | "chip";

@@ -4,7 +4,7 @@ import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { QR_BACKGROUND_COLOR, QrCode } from "@/components/page/QrCode";
+import { QR_BACKGROUND_COLOR, QrCode } from "@/components/page/qr/QrCode";
 import { usePageTheme } from "@/components/page/usePageTheme";
 import { Button } from "@/components/ui/Button";
 import { EmptyState, IconIllustration } from "@/components/ui/EmptyState";

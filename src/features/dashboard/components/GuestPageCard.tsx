@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
-import { PageCard } from "./PageCard";
+import { PageStatusCard } from "./PageStatusCard";
 
 export function GuestPageCard(): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	return (
-		<PageCard
+		<PageStatusCard
 			action={
 				<Button
 					label={t("page.guest.createAccount")}
@@ -20,6 +20,6 @@ export function GuestPageCard(): ReactNode {
 			<Text variant="caption" color="textSecondary">
 				{t("dashboard.guest")}
 			</Text>
-		</PageCard>
+		</PageStatusCard>
 	);
 }

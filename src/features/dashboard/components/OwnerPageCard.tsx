@@ -8,14 +8,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useOpenSitePage } from "@/components/account/useOpenSitePage";
-import { useCopyPageLink } from "@/components/page/useCopyPageLink";
-import { usePublishPage } from "@/components/page/usePublishPage";
+import { useCopyPageLink } from "@/components/page/publishing/useCopyPageLink";
+import { usePublishPage } from "@/components/page/publishing/usePublishPage";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { isolateLtr } from "@/lib/bidi";
 import { useServices } from "@/services/services";
-import { PageCard } from "./PageCard";
+import { PageStatusCard } from "./PageStatusCard";
 
 export function OwnerPageCard({
 	handle,
@@ -30,7 +30,7 @@ export function OwnerPageCard({
 	// The zero-width space lets a long address wrap before the handle rather than inside it.
 	const address = formatPageAddress(publicBaseUrl, `\u200b${handle}`);
 	return (
-		<PageCard action={<StatusAction status={status} />}>
+		<PageStatusCard action={<StatusAction status={status} />}>
 			<Text variant="figure" color="textSecondary">
 				{isolateLtr(address)}
 			</Text>
@@ -48,7 +48,7 @@ export function OwnerPageCard({
 					style={styles.copyButton}
 				/>
 			)}
-		</PageCard>
+		</PageStatusCard>
 	);
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { usePageDesign } from "@/components/page/PageDesignContext";
-import { QR_BACKGROUND_COLOR, QrCode } from "@/components/page/QrCode";
+import { usePageDesign } from "@/components/page/design/PageDesignContext";
+import { QR_BACKGROUND_COLOR, QrCode } from "@/components/page/qr/QrCode";
 import type { ArtworkRef } from "../captureArtwork";
 import { EXPORT_FORMATS, type ExportFormatId } from "../exportFormats";
 import type { ArtworkSubject } from "./artworkSubject";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Avatar } from "@/components/page/Avatar";
-import { usePageDesign } from "@/components/page/PageDesignContext";
+import { usePageDesign } from "@/components/page/design/PageDesignContext";
 import type { ArtworkPartProps } from "./artworkSubject";
 
 /** The ring keeps the outline of a picture that matches the background. `size` is in units. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { usePageDesign } from "@/components/page/PageDesignContext";
-import { QR_BACKGROUND_COLOR, QrCode } from "@/components/page/QrCode";
+import { usePageDesign } from "@/components/page/design/PageDesignContext";
+import { QR_BACKGROUND_COLOR, QrCode } from "@/components/page/qr/QrCode";
 
 export function ArtworkQrTile({ value, size }: { value: string; size: number }): ReactNode {
 	const { theme } = usePageDesign();

@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import type { ReactNode } from "react";
 import { Path, Rect } from "react-native-svg";
-import { usePageDesign } from "@/components/page/PageDesignContext";
+import { usePageDesign } from "@/components/page/design/PageDesignContext";
 
 const TILE_SIZE = 12.5;
 const VERTEX_COUNT = 16;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { usePageDesign } from "@/components/page/PageDesignContext";
+import { usePageDesign } from "@/components/page/design/PageDesignContext";
 import { ArtworkAvatar } from "./ArtworkAvatar";
 import { ArtworkQrTile } from "./ArtworkQrTile";
 import { ArtworkCaptions, ArtworkNames, ArtworkUrl } from "./ArtworkText";

@@ -3,7 +3,7 @@ import Globe from "lucide-react-native/icons/globe";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { usePublishPage } from "@/components/page/usePublishPage";
+import { usePublishPage } from "@/components/page/publishing/usePublishPage";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ScrollBody } from "@/components/ui/ScrollBody";

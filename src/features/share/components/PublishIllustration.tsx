@@ -3,7 +3,7 @@ import { clamp } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { PageThumbnail } from "@/components/page/PageThumbnail";
-import { QR_BACKGROUND_COLOR, QrCode } from "@/components/page/QrCode";
+import { QR_BACKGROUND_COLOR, QrCode } from "@/components/page/qr/QrCode";
 import { usePageTheme } from "@/components/page/usePageTheme";
 import { usePublicContent } from "@/components/page/usePublicContent";
 import { useServices } from "@/services/services";

@@ -3,7 +3,7 @@ import { listVisibleBlocks } from "@wijha/page-renderer";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { createPageDesign, PageDesignContext } from "@/components/page/PageDesignContext";
+import { createPageDesign, PageDesignContext } from "@/components/page/design/PageDesignContext";
 import { useCurrentMinute } from "@/components/page/useCurrentMinute";
 import { usePublicContent } from "@/components/page/usePublicContent";
 import { ScreenTitle } from "@/components/ui/ScreenHeader";

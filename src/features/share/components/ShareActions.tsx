@@ -4,7 +4,7 @@ import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useCopyPageLink } from "@/components/page/useCopyPageLink";
+import { useCopyPageLink } from "@/components/page/publishing/useCopyPageLink";
 import { Button } from "@/components/ui/Button";
 import { useIsOnline } from "@/stores/connectionStore";
 import type { ArtworkRef } from "../captureArtwork";

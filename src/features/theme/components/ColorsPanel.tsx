@@ -2,8 +2,8 @@ import { type Language, THEME_PRESETS } from "@wijha/domain";
 import { type ReactNode, useState } from "react";
 import type { ColorFieldName } from "../customTheme";
 import type { ThemeEditor } from "../hooks/useThemeEditor";
+import { ColorOptionsCard } from "./ColorOptionsCard";
 import { ColorSheet } from "./ColorSheet";
-import { ColorSwatches } from "./ColorSwatches";
 
 const COLOR_FIELD_NAMES: readonly ColorFieldName[] = ["bgColor", "accentColor"];
 
@@ -20,7 +20,7 @@ export function ColorsPanel({
 	return (
 		<>
 			{COLOR_FIELD_NAMES.map((fieldName) => (
-				<ColorSwatches
+				<ColorOptionsCard
 					key={fieldName}
 					fieldName={fieldName}
 					selectedColor={theme[fieldName]}

@@ -2,8 +2,8 @@ import { getThemeFont, type PageFontWeight, type ResolvedText } from "@wijha/dom
 import { detectTextLanguage } from "@wijha/page-renderer";
 import type { ReactNode } from "react";
 import type { TextProps } from "@/components/ui/Text";
+import { PageText } from "../PageText";
 import { usePageDesign } from "./PageDesignContext";
-import { PageText } from "./PageText";
 
 const LINE_HEIGHT_RATIOS = { en: 1.35, ar: 1.6 };
 

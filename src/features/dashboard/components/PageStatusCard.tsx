@@ -1,7 +1,7 @@
 import { resolvePageName } from "@wijha/page-renderer";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { PageStatusBadge } from "@/components/page/PageStatusBadge";
+import { PageStatusBadge } from "@/components/page/publishing/PageStatusBadge";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { isolateText } from "@/lib/bidi";
@@ -9,14 +9,14 @@ import { usePageStore } from "@/stores/pageStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { PageSummary } from "./PageSummary";
 
-interface PageCardProps {
+interface PageStatusCardProps {
 	/** The main button, at the bottom of the card. */
 	action?: ReactNode;
 	/** Shown under the page's name. */
 	children: ReactNode;
 }
 
-export function PageCard({ action, children }: PageCardProps): ReactNode {
+export function PageStatusCard({ action, children }: PageStatusCardProps): ReactNode {
 	const language = useSettingsStore((settings) => settings.appLanguage);
 	const pageName = usePageStore(
 		({ content }) => resolvePageName(content.page, language, undefined).text,

@@ -28,7 +28,7 @@ const SUGGESTED_COLORS = {
 	],
 } as const;
 
-interface ColorSwatchesProps {
+interface ColorOptionsCardProps {
 	fieldName: ColorFieldName;
 	selectedColor: string;
 	presetColor: string;
@@ -37,13 +37,13 @@ interface ColorSwatchesProps {
 }
 
 /** The current colour, which opens the picker, above the preset's colour and five suggestions. */
-export function ColorSwatches({
+export function ColorOptionsCard({
 	fieldName,
 	selectedColor,
 	presetColor,
 	onSelect,
 	onOpenPicker,
-}: ColorSwatchesProps): ReactNode {
+}: ColorOptionsCardProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const label = t(`theme.colors.${fieldName}`);
