@@ -92,8 +92,11 @@ describe("createAppStoreVerifier", () => {
 		expect(subscription.expiresAt).toEqual(graceEnd);
 	});
 
-	it("asks the sandbox when production does not know the transaction", async () => {
-		const { subscription } = await verifyReceipt(NOT_FOUND_RESPONSE, {
+	it.each([
+		["does not know the transaction", NOT_FOUND_RESPONSE],
+		["refuses an unreleased app", { status: 401 }],
+	])("asks the sandbox when production %s", async (_description, productionResponse) => {
+		const { subscription } = await verifyReceipt(productionResponse, {
 			sandboxResponse: createStatusResponse({ transaction: { environment: "Sandbox" } }),
 		});
 		expect(subscription.state).toBe("active");

@@ -57,25 +57,33 @@ export function createAppStoreVerifier(
 		verifyReceipt: async ({ transactionId }) => {
 			if (!/^\d+$/.test(transactionId)) return null;
 			const headers = { Authorization: `Bearer ${await signApiToken(config)}` };
+			let authorizationError: Error | undefined;
 			for (const environment of ENVIRONMENTS) {
 				const response = await fetch(
 					`${apiUrls[environment]}/inApps/v1/subscriptions/${transactionId}`,
 					{ headers, signal: AbortSignal.timeout(STORE_TIMEOUT_MS) },
 				);
 				if (response.status === 400 || response.status === 404) continue;
-				if (!response.ok)
-					throw new Error(
-						`The App Store Server API (${environment}) returned status ${response.status}`,
-					);
+				// Production answers 401 until the app's first release, whose review purchases in the sandbox.
+				if (response.status === 401) {
+					authorizationError = createStatusError(environment, response);
+					continue;
+				}
+				if (!response.ok) throw createStatusError(environment, response);
 
 				// All products are in one subscription group, in which a customer has one subscription.
 				const entry = statusResponseSchema.parse(await response.json()).data[0]
 					?.lastTransactions[0];
 				return entry ? parseStatusEntry(entry, config.bundleId, environment) : null;
 			}
+			if (authorizationError) throw authorizationError;
 			return null;
 		},
 	};
+}
+
+function createStatusError(environment: Environment, { status }: Response): Error {
+	return new Error(`The App Store Server API (${environment}) returned status ${status}`);
 }
 
 async function signApiToken({

@@ -2,7 +2,7 @@ import { type BillingCallables, receiptSchema } from "@wijha/domain";
 import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 import type { CallableFunctions, FunctionContext } from "../lib/callables";
 import { recheckSubscriptions } from "./recheckSubscriptions";
-import { syncSubscription } from "./syncSubscription";
+import { verifyPurchase } from "./verifyPurchase";
 
 export function createBillingFunctions({
 	createOwnerCallable,
@@ -11,9 +11,7 @@ export function createBillingFunctions({
 	recheckSubscriptions: ScheduleFunction;
 } {
 	return {
-		verifyPurchase: createOwnerCallable(receiptSchema, (dependencies, { data, uid }) =>
-			syncSubscription(dependencies, data, uid),
-		),
+		verifyPurchase: createOwnerCallable(receiptSchema, verifyPurchase),
 		recheckSubscriptions: onSchedule({ schedule: "every 60 minutes", timeoutSeconds: 1800 }, () =>
 			recheckSubscriptions(getDependencies()),
 		),

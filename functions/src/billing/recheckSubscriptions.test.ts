@@ -1,4 +1,5 @@
 import { addHours } from "date-fns/addHours";
+import { eraseAccount } from "../accounts/eraseAccount";
 import { createBillingServer } from "./test/billingServer";
 
 jest.mock("firebase-functions/logger");
@@ -61,5 +62,40 @@ describe("recheckSubscriptions", () => {
 		const server = await createSubscribedServer();
 		await server.runScheduledCheck();
 		expect(server.verifyReceipt).not.toHaveBeenCalled();
+	});
+
+	it("finishes when an account is deleted during its check", async () => {
+		const server = await createSubscribedServer();
+		server.verifyReceipt.mockImplementation(async () => {
+			await eraseAccount(server.dependencies, server.uid);
+			return server.subscription;
+		});
+		server.clock.now = server.subscription.expiresAt;
+		await expect(server.runScheduledCheck()).resolves.toBeUndefined();
+	});
+
+	it("finds a renewal after the store did not know the receipt once", async () => {
+		const server = await createSubscribedServer();
+		server.setStoreStatus({ expiresAt: addHours(server.subscription.expiresAt, 30 * 24) });
+		server.verifyReceipt.mockResolvedValueOnce(null);
+		server.clock.now = server.subscription.expiresAt;
+		await server.runScheduledCheck();
+		server.clock.now = addHours(server.clock.now, 72);
+		await server.runScheduledCheck();
+		expect(await server.readPlan()).toBe("pro");
+	});
+
+	it("lets a new Starter subscription replace an ended Pro one that the store does not know", async () => {
+		const server = await createSubscribedServer();
+		server.verifyReceipt.mockResolvedValue(null);
+		server.clock.now = addHours(server.subscription.expiresAt, 72);
+		await server.runScheduledCheck();
+		server.setStoreStatus({
+			productId: "wijha.starter.month",
+			originalTransactionId: "token-2",
+			expiresAt: addHours(server.clock.now, 30 * 24),
+		});
+		await server.verifyPurchase();
+		expect(await server.readPlan()).toBe("starter");
 	});
 });

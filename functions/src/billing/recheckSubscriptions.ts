@@ -1,8 +1,12 @@
-import { receiptSchema } from "@wijha/domain";
-import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
+import { receiptSchema, subscriptionSchema } from "@wijha/domain";
+import type {
+	DocumentData,
+	DocumentReference,
+	QueryDocumentSnapshot,
+} from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 import type { Dependencies } from "../dependencies";
-import { getEarliestCheckTime } from "./subscriptionTiming";
+import { deriveUnknownReceiptFields, getEarliestCheckTime } from "./subscriptionTiming";
 import { syncSubscription } from "./syncSubscription";
 
 const CONCURRENT_CHECK_COUNT = 25;
@@ -22,15 +26,29 @@ async function recheckSubscription(
 	dependencies: Dependencies,
 	document: QueryDocumentSnapshot,
 ): Promise<void> {
+	const now = dependencies.getCurrentTime();
 	try {
 		const result = await syncSubscription(
 			dependencies,
 			receiptSchema.parse(document.get("receipt")),
 		);
-		// The store no longer knows the receipt, so the plan ends at its stored planExpiresAt.
-		if (!result.ok) await document.ref.update({ nextCheckAt: null });
+		if (result.ok) return;
+		await updateIfExists(document.ref, (data) =>
+			deriveUnknownReceiptFields(subscriptionSchema.parse(data), now),
+		);
 	} catch (error) {
 		logger.warn(`The check of ${document.ref.path} failed and will be retried`, error);
-		await document.ref.update({ nextCheckAt: getEarliestCheckTime(dependencies.getCurrentTime()) });
+		await updateIfExists(document.ref, () => ({ nextCheckAt: getEarliestCheckTime(now) }));
 	}
+}
+
+/** An account deletion can remove a subscription during its check, which must not end the other checks. */
+function updateIfExists(
+	subscriptionRef: DocumentReference,
+	getFields: (data: DocumentData) => DocumentData,
+): Promise<void> {
+	return subscriptionRef.firestore.runTransaction(async (transaction) => {
+		const data = (await transaction.get(subscriptionRef)).data();
+		if (data) transaction.update(subscriptionRef, getFields(data));
+	});
 }

@@ -39,3 +39,13 @@ export function getNextCheckTime({ state, expiresAt }: Subscription, now: Date):
 		return clamp(expiresAt, { start: getEarliestCheckTime(now), end: dailyCheckTime });
 	return now < addHours(expiresAt, RECOVERY_PERIOD_HOURS) ? dailyCheckTime : null;
 }
+
+/** A store's "not found" can be temporary, so the subscription lasts until expiresAt and its checks continue. */
+export function deriveUnknownReceiptFields(
+	subscription: Subscription,
+	now: Date,
+): { state: Subscription["state"]; nextCheckAt: Date | null } {
+	const hasEnded = isGrantingState(subscription.state) && subscription.expiresAt <= now;
+	const state = hasEnded ? "expired" : subscription.state;
+	return { state, nextCheckAt: getNextCheckTime({ ...subscription, state }, now) };
+}

@@ -94,6 +94,18 @@ describe("verifyPurchase", () => {
 		expect(await server.readPlan()).toBe("starter");
 	});
 
+	it("refuses a replaced subscription that the store still reports as active", async () => {
+		const server = await createBillingServer();
+		await server.verifyPurchase();
+		server.setStoreStatus({
+			originalTransactionId: "token-2",
+			replacedTransactionId: server.subscription.originalTransactionId,
+		});
+		await server.verifyPurchase();
+		server.setStoreStatus({});
+		expect(await server.verifyPurchase()).toEqual({ ok: false, error: "invalidReceipt" });
+	});
+
 	it.each([
 		["active", 1],
 		["expired", 0],
@@ -109,5 +121,12 @@ describe("verifyPurchase", () => {
 		const server = await createBillingServer();
 		await server.firestore.doc(`pages/${server.uid}`).update({ isDeleting: true });
 		await expect(server.verifyPurchase()).rejects.toMatchObject({ code: "failed-precondition" });
+	});
+
+	it("refuses a 21st request within 10 minutes", async () => {
+		const server = await createBillingServer();
+		server.verifyReceipt.mockResolvedValue(null);
+		for (let index = 0; index < 20; index += 1) await server.verifyPurchase();
+		await expect(server.verifyPurchase()).rejects.toMatchObject({ code: "resource-exhausted" });
 	});
 });

@@ -33,9 +33,10 @@ export async function syncSubscription(
 	const subscriptionRef = getSubscriptionRef(firestore, receipt, status.originalTransactionId);
 
 	const error = await firestore.runTransaction(async (transaction) => {
-		const storedSubscription = subscriptionSchema
-			.optional()
-			.parse((await transaction.get(subscriptionRef)).data());
+		const storedSnapshot = await transaction.get(subscriptionRef);
+		// Google Play can report a replaced purchase token as active until its paid period ends.
+		if (storedSnapshot.get("isReplaced")) return "invalidReceipt";
+		const storedSubscription = subscriptionSchema.optional().parse(storedSnapshot.data());
 		const userId = await findOwnerUid(firestore, appAccountToken, storedSubscription, claimantUid);
 		if (userId === undefined) return "invalidReceipt";
 		if (claimantUid !== undefined && claimantUid !== userId) return "otherAccount";
@@ -60,7 +61,7 @@ export async function syncSubscription(
 		if (replacedTransactionId !== null && isGrantingState(status.state)) {
 			const replacedRef = getSubscriptionRef(firestore, receipt, replacedTransactionId);
 			if (subscriptionsById.has(replacedRef.id))
-				transaction.update(replacedRef, { state: "revoked", nextCheckAt: null });
+				transaction.update(replacedRef, { state: "revoked", isReplaced: true, nextCheckAt: null });
 			subscriptionsById.delete(replacedRef.id);
 		}
 		for (const uid of affectedUids) {
