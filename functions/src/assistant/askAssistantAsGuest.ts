@@ -2,11 +2,10 @@ import { type CallableRequest, type CallableResponse, GUEST_ASSISTANT_USES } fro
 import { addYears } from "date-fns/addYears";
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { FieldValue } from "firebase-admin/firestore";
-import { HttpsError } from "firebase-functions/https";
 import type { Dependencies } from "../dependencies";
 import type { PublicRequest } from "../lib/callables";
 import { computeDigest } from "../lib/digest";
-import { consumeRateLimit, type RateLimit } from "../lib/rateLimit";
+import { consumeRateLimit, type RateLimit, tryConsumeRateLimit } from "../lib/rateLimit";
 import { answerRequest } from "./answerRequest";
 import { type Quota, runWithQuota } from "./quota";
 
@@ -46,17 +45,11 @@ function createGuestQuota(
 }
 
 /** Resolves to false when all guests together have reached the limit of the current UTC day. */
-async function consumeDailyCapacity(dependencies: Dependencies): Promise<boolean> {
+function consumeDailyCapacity(dependencies: Dependencies): Promise<boolean> {
 	const rateLimit: RateLimit = {
 		name: "guestAssistantCapacity",
 		maxCount: dependencies.guestAssistantDailyLimit,
 		windowMs: millisecondsInDay,
 	};
-	try {
-		await consumeRateLimit(dependencies, rateLimit, "allGuests");
-		return true;
-	} catch (error) {
-		if (error instanceof HttpsError && error.code === "resource-exhausted") return false;
-		throw error;
-	}
+	return tryConsumeRateLimit(dependencies, rateLimit, "allGuests");
 }

@@ -4,14 +4,14 @@ import {
 	type ReportError,
 	type ReportReason,
 } from "@wijha/page-renderer";
-import { HttpsError } from "firebase-functions/https";
+import { addDays } from "date-fns/addDays";
+import { millisecondsInHour } from "date-fns/constants";
 import type { Dependencies } from "../dependencies";
-import { consumeRateLimit, type RateLimit } from "../lib/rateLimit";
+import { type RateLimit, tryConsumeRateLimit } from "../lib/rateLimit";
 import type { PublishedPage } from "../public-site/publishedPages";
 
-const HOUR_MS = 60 * 60 * 1000;
-const REPORT_RATE_LIMIT: RateLimit = { name: "report", maxCount: 5, windowMs: HOUR_MS };
-const REPORT_RETENTION_MS = 180 * 24 * HOUR_MS;
+const REPORT_RATE_LIMIT: RateLimit = { name: "report", maxCount: 5, windowMs: millisecondsInHour };
+const REPORT_RETENTION_DAYS = 180;
 
 /** `reports/{id}`. It holds nothing about the reporter. */
 export interface Report {
@@ -37,16 +37,11 @@ export async function submitReport(
 ): Promise<Result<null, ReportError>> {
 	if (!reason) return { ok: false, error: "reasonRequired" };
 	if (details.length > MAX_REPORT_DETAILS_LENGTH) return { ok: false, error: "detailsTooLong" };
-	try {
-		await consumeRateLimit(dependencies, REPORT_RATE_LIMIT, clientAddress);
-	} catch (error) {
-		if (error instanceof HttpsError && error.code === "resource-exhausted")
-			return { ok: false, error: "rateLimited" };
-		throw error;
-	}
+	if (!(await tryConsumeRateLimit(dependencies, REPORT_RATE_LIMIT, clientAddress)))
+		return { ok: false, error: "rateLimited" };
 
 	const createdAt = dependencies.getCurrentTime();
-	const expiresAt = new Date(createdAt.getTime() + REPORT_RETENTION_MS);
+	const expiresAt = addDays(createdAt, REPORT_RETENTION_DAYS);
 	const report: Report = {
 		pageId: page.id,
 		handle: page.handle,
