@@ -5,14 +5,21 @@ import {
 	createPageFieldsEdit,
 	type PageEdit,
 } from "@wijha/domain";
-import { createTestContent, createTestItem, createTestLink } from "@wijha/domain/test";
+import {
+	createTestContent,
+	createTestItem,
+	createTestLink,
+	createTestLinks,
+} from "@wijha/domain/test";
 import { range } from "es-toolkit";
 import { deleteApp, getApps } from "firebase/app";
 import type { PageSnapshot } from "@/services/firebase/pageRepository";
 import { MAX_BATCH_LENGTH } from "@/stores/sync/editBatches";
+import { PUBLIC_BASE_URL } from "../../dev/environment";
 import type { AccountOptions } from "../../dev/seed/createAccount";
 import {
 	createOwner,
+	createUniqueHandle,
 	dependencies,
 	readServerDocuments,
 	readServerPage,
@@ -162,4 +169,14 @@ describe("subscribeToPage", () => {
 
 		expect(await collectSnapshots(0)).toMatchObject([{ content: { blocks: [link] } }]);
 	});
+});
+
+it("publishes 5 of 30 links that a Free owner writes straight to Firestore", async () => {
+	const handle = createUniqueHandle();
+	const { commitBatch } = await createRepository({ handle });
+
+	await commitBatch("phone", 1, createTestLinks(30).map(createBlockEdit));
+
+	const html = await (await fetch(`${PUBLIC_BASE_URL}/${handle}`)).text();
+	expect(html.match(/(?<=data-block=")[^"]+/g)).toEqual(createTestLinks(5).map(({ id }) => id));
 });

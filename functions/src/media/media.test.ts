@@ -165,4 +165,13 @@ describe("media on a page", () => {
 			"immutable",
 		);
 	});
+
+	it.each([
+		["draft", 200],
+		["suspended", 404],
+	])("of status %s is answered with %i", async (status, expectedStatusCode) => {
+		const { uid, path } = await createOwnerWithImage();
+		await site.firestore.doc(`pages/${uid}`).update({ status });
+		expect((await site.fetchPath(path)).status).toBe(expectedStatusCode);
+	});
 });

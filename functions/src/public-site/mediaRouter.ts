@@ -2,11 +2,11 @@ import type { ImageVariant } from "@wijha/page-renderer";
 import { type RequestHandler, Router } from "express";
 import { LRUCache } from "lru-cache";
 import type { Dependencies } from "../dependencies";
-import { readImageVariant } from "./storedImages";
+import { readPublicImage } from "./storedImages";
 
 const MEDIA_ID_PATTERN = /^[a-f\d]{32}$/;
 const MAX_CACHE_BYTES = 32_000_000;
-/** How long an instance keeps serving an image after it is deleted. */
+/** How long an instance keeps serving an image after it is deleted or its page is suspended. */
 const CACHE_TTL_MS = 60_000;
 
 const IMAGE_HEADERS = {
@@ -25,7 +25,7 @@ export function createMediaRouter({ firestore, getCurrentTime }: Dependencies): 
 		perf: { now: () => getCurrentTime().getTime() },
 		ignoreFetchAbort: true,
 		fetchMethod: (_key, _staleImage, { context }) =>
-			readImageVariant(firestore, context.mediaId, context.variant),
+			readPublicImage(firestore, context.mediaId, context.variant),
 	});
 
 	function createImageHandler(

@@ -1,19 +1,20 @@
 import type { ImageVariant } from "@wijha/page-renderer";
 import { withTimeout } from "es-toolkit";
-import type { Firestore } from "firebase-admin/firestore";
+import type { DocumentData, DocumentReference, Firestore } from "firebase-admin/firestore";
+import { getPageRef } from "../lib/references";
 import { findOwnMediaId, getMediaCollection } from "../media/mediaDocuments";
 import { type PublishedPage, READ_TIMEOUT_MS } from "./publishedPages";
 
-export async function readImageVariant(
+/** Returns undefined for an unknown image and for one of a suspended page. The app's editor loads a draft's images by URL. */
+export async function readPublicImage(
 	firestore: Firestore,
 	mediaId: string,
 	variant: ImageVariant,
 ): Promise<Buffer | undefined> {
-	const [snapshot] = await withTimeout(
-		() => firestore.getAll(getMediaCollection(firestore).doc(mediaId), { fieldMask: [variant] }),
-		READ_TIMEOUT_MS,
-	);
-	return snapshot?.get(variant) ?? undefined;
+	const image = await readFields(getMediaCollection(firestore).doc(mediaId), ["pageId", variant]);
+	if (!image) return undefined;
+	const page = await readFields(getPageRef(firestore, image.pageId), ["status"]);
+	return page?.status === "suspended" ? undefined : image[variant];
 }
 
 /** Returns undefined when the page has no avatar or its avatarUrl is not one of its own images. */
@@ -23,5 +24,18 @@ export async function readAvatar(
 	variant: ImageVariant,
 ): Promise<Buffer | undefined> {
 	const mediaId = findOwnMediaId(id, content.page.avatarUrl);
-	return mediaId ? readImageVariant(firestore, mediaId, variant) : undefined;
+	if (!mediaId) return undefined;
+	const image = await readFields(getMediaCollection(firestore).doc(mediaId), [variant]);
+	return image?.[variant] ?? undefined;
+}
+
+async function readFields(
+	documentRef: DocumentReference,
+	fieldMask: string[],
+): Promise<DocumentData | undefined> {
+	const [snapshot] = await withTimeout(
+		() => documentRef.firestore.getAll(documentRef, { fieldMask }),
+		READ_TIMEOUT_MS,
+	);
+	return snapshot?.data();
 }
