@@ -16,7 +16,9 @@ const REASONS_BY_FIREBASE_CODE: Record<string, RequestErrorReason> = {
 	"functions/deadline-exceeded": "timeout",
 	"functions/resource-exhausted": "rateLimited",
 	"functions/unauthenticated": "signedOut",
+	// Firestore's codes have no prefix.
 	unavailable: "unreachable",
+	"deadline-exceeded": "timeout",
 };
 
 export function getFirebaseErrorCode(error: unknown): string {

@@ -2,12 +2,13 @@ import {
 	applyPageEdits,
 	createEmptyPageContent,
 	type PageEdit,
+	type Publication,
 	pageEditSchema,
 } from "@wijha/domain";
 import { create } from "zustand";
 import type { PageController, PageState } from "./sync/pageController";
 
-export { PAGE_DOCUMENT_ID, type RejectionReason, type SyncStatus } from "./sync/pageController";
+export { PAGE_DOCUMENT_ID, type SyncStatus } from "./sync/pageController";
 
 export const usePageStore = create<PageState>(() => ({
 	loadStatus: "loading",
@@ -45,6 +46,11 @@ export function flushEdits(): Promise<boolean> {
 
 export function retryPageLoad(): void {
 	controller.resumeSync?.();
+}
+
+/** Shows a handle or status that a callable has confirmed, without waiting for the Firestore snapshot. */
+export function recordPublication(fields: Partial<Publication>): void {
+	controller.recordPublication?.(fields);
 }
 
 export function retryRejectedEdit(documentId: string): void {

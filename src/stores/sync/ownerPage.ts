@@ -85,6 +85,11 @@ export async function openOwnerPage(
 			engine.startSync();
 			onChange();
 		},
+		recordPublication: (fields) =>
+			replica.updateState((state) => ({
+				...state,
+				publication: { ...state.publication, ...fields },
+			})),
 		retryRejectedEdit: (documentId) =>
 			updateAndSync((state) => retryRejectedEdits(state, documentId)),
 		discardRejectedEdit: (documentId) =>

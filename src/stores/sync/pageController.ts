@@ -30,6 +30,7 @@ export interface PageController {
 	flushEdits(): Promise<boolean>;
 	/** Retries loading and sending now instead of after the backoff delay. */
 	resumeSync?(): void;
+	recordPublication?(fields: Partial<Publication>): void;
 	retryRejectedEdit?(documentId: string): void;
 	discardRejectedEdit?(documentId: string): void;
 	addGuestDraft?(): void;

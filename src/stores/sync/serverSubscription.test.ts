@@ -128,3 +128,11 @@ it("follows a publication change, which does not increase the revision", async (
 
 	expect(page.getPageState().publication).toEqual(publication);
 });
+
+it("shows a confirmed handle before its snapshot arrives", async () => {
+	const { page } = await startSyncedDevice();
+
+	page.recordPublication({ handle: "dallah" });
+
+	expect(page.getPageState().publication).toEqual({ handle: "dallah", status: "draft" });
+});

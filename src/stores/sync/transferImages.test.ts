@@ -1,5 +1,6 @@
 import { createDeleteEdit, createMenuItemEdit, createPageFieldsEdit } from "@wijha/domain";
 import { createTestItem } from "@wijha/domain/test";
+import { TimeoutError } from "es-toolkit";
 import { createFirebaseError, LATENCY_MS } from "../test/fakeServer";
 import { createBioEdit, runPendingWork, startSyncedDevice } from "../test/testDevice";
 import { DEBOUNCE_DELAY_MS } from "./syncEngine";
@@ -144,6 +145,19 @@ describe("while an upload keeps failing", () => {
 
 		expect(readServerAvatar()).toBe("new");
 	});
+});
+
+it("ends an attempt at the first upload that times out", async () => {
+	const { server, device, page } = await startSyncedDevice();
+	const upload = jest.spyOn(server.media, "upload").mockRejectedValue(new TimeoutError());
+
+	page.dispatchEdits([
+		createAvatarEdit(device.pickImage("avatar")),
+		createMenuItemEdit(createTestItem({ photoUrl: device.pickImage("photo") })),
+	]);
+	await jest.advanceTimersByTimeAsync(DEBOUNCE_DELAY_MS + 4 * LATENCY_MS);
+
+	expect(upload).toHaveBeenCalledTimes(1);
 });
 
 describe("a refused photo", () => {

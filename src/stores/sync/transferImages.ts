@@ -1,4 +1,5 @@
 import { findLocalImageFileName, type MediaKind } from "@wijha/domain";
+import { getRequestErrorReason } from "@/services/requestErrors";
 import { findEditImageFileName } from "./editImages";
 import { recordImageRemoval, recordUpload } from "./imageState";
 import { isRejectionFinal, rejectImage } from "./rejectedEdits";
@@ -16,7 +17,7 @@ export function collectPendingUploads({ pendingEdits }: ReplicaState): Map<strin
 	return kindsByFileName;
 }
 
-/** Attempts every pending upload, then rejects with the first fault, if any. */
+/** Attempts each pending upload until one times out, then rejects with the first fault, if any. */
 export async function uploadImages(context: SyncContext, onUpload: () => void): Promise<void> {
 	const errors: unknown[] = [];
 	for (const [fileName, kind] of collectPendingUploads(context.replica.getState())) {
@@ -26,6 +27,8 @@ export async function uploadImages(context: SyncContext, onUpload: () => void): 
 			onUpload();
 		} catch (error) {
 			errors.push(error);
+			// Each further upload would take as long to time out, with syncStatus still "saving".
+			if (getRequestErrorReason(error) === "timeout") break;
 		}
 	}
 	if (errors.length > 0) throw errors[0];
