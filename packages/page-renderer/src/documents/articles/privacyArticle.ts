@@ -10,22 +10,22 @@ export const PRIVACY_ARTICLE: Article = {
 		{
 			heading: { en: "If you own a page", ar: "إذا كنت صاحب صفحة" },
 			text: {
-				en: "We store your email address, your page and its images, your plan and its store transaction reference, and your assistant chat. What you publish is public. Location data is removed from your photos. A guest’s draft is stored only on the phone. We never see your card details.",
-				ar: "نخزّن بريدك الإلكتروني، وصفحتك وصورها، وباقتك ومرجع شرائها من المتجر، ومحادثتك مع المساعد. ما تنشره متاح للجميع. نزيل بيانات الموقع من صورك. تُخزَّن مسودة الضيف في هاتفه فقط. ولا نطّلع على بيانات بطاقتك.",
+				en: "We store your email address, your page and its images, your plan and its store transaction reference, and your assistant chat. What you publish is public, and anyone who has an image’s address can open it, even while your page is unpublished. Location data is removed from your photos. A guest’s draft is stored only on the phone. We never see your card details.",
+				ar: "نخزّن بريدك الإلكتروني، وصفحتك وصورها، وباقتك ومرجع شرائها من المتجر، ومحادثتك مع المساعد. ما تنشره متاح للجميع، ومن يملك رابط صورة يمكنه فتحها حتى لو لم تكن صفحتك منشورة. نزيل بيانات الموقع من صورك. تُخزَّن مسودة الضيف في هاتفه فقط. ولا نطّلع على بيانات بطاقتك.",
 			},
 		},
 		{
 			heading: { en: "If you visit a page", ar: "إذا كنت زائرًا" },
 			text: {
-				en: "We count views and taps, with the time, the language and the site or QR code you came from. These records hold no IP address or device details, and nothing links one to another. After 30 days only daily totals remain. Pages set no cookies. Your browser keeps a random number for each page and reuses it for 30 minutes, so that a reload isn’t counted twice.",
-				ar: "نحصي المشاهدات والنقرات مع وقتها ولغتها والموقع أو رمز QR الذي جئت منه. لا تتضمن هذه السجلات عنوان IP ولا بيانات جهازك، ولا شيء يربط بينها. وبعد 30 يومًا لا يبقى منها إلا المجاميع اليومية. لا تستخدم الصفحات ملفات تعريف الارتباط. يحفظ متصفحك رقمًا عشوائيًا لكل صفحة ويعيد استخدامه 30 دقيقة حتى لا تُحسب الزيارة مرتين.",
+				en: "We count views and taps, with the time, the language and the site or QR code you came from. These records hold no IP address or device details, and nothing links one to another. After 30 days only daily totals remain. Pages set no cookies. Your browser keeps a random number for each page and reuses it for 30 minutes, so that a reload isn’t counted twice. If you report a page, we keep what you wrote for up to 180 days, with nothing else about you.",
+				ar: "نحصي المشاهدات والنقرات مع وقتها ولغتها والموقع أو رمز QR الذي جئت منه. لا تتضمن هذه السجلات عنوان IP ولا بيانات جهازك، ولا شيء يربط بينها. وبعد 30 يومًا لا يبقى منها إلا المجاميع اليومية. لا تستخدم الصفحات ملفات تعريف الارتباط. يحفظ متصفحك رقمًا عشوائيًا لكل صفحة ويعيد استخدامه 30 دقيقة حتى لا تُحسب الزيارة مرتين. وإذا أبلغت عن صفحة، نحتفظ بما كتبته مدة أقصاها 180 يومًا دون أي بيانات أخرى عنك.",
 			},
 		},
 		{
 			heading: { en: "The assistant", ar: "المساعد" },
 			text: {
-				en: "When you use it, your messages and your page’s content are sent to an AI model provider to prepare suggestions. Phone numbers and email addresses are masked first.",
-				ar: "عند استخدامه تُرسَل رسائلك ومحتوى صفحتك إلى مزوّد نموذج ذكاء اصطناعي لإعداد الاقتراحات، بعد إخفاء أرقام الهواتف وعناوين البريد.",
+				en: "When you use it, your messages and your page’s content are sent to an AI model provider to prepare suggestions. Phone numbers and email addresses are masked first. We don’t store a guest’s messages, only a count of uses under a random id, for a year.",
+				ar: "عند استخدامه تُرسَل رسائلك ومحتوى صفحتك إلى مزوّد نموذج ذكاء اصطناعي لإعداد الاقتراحات، بعد إخفاء أرقام الهواتف وعناوين البريد. لا نخزّن رسائل الضيف، بل عدد مرات استخدامه فقط، بمعرّف عشوائي ولمدة سنة.",
 			},
 		},
 		{
