@@ -69,11 +69,12 @@ export function createChatReply(input: ChatInput): ChatReply {
 /** Returns undefined when no rule recognises the message. */
 function findSuggestions(input: ChatInput): Suggestion[] | undefined {
 	// A keyword inside a URL or a username is not a request.
-	const words = input.message.replace(/\S*[@./][a-z]\S*/gi, "");
-	const [, suggestForCommand] = COMMAND_RULES.find(([pattern]) => pattern.test(words)) ?? [];
+	const textWithoutAddresses = input.message.replace(/\S*[@./][a-z]\S*/gi, "");
+	const [, suggestForCommand] =
+		COMMAND_RULES.find(([pattern]) => pattern.test(textWithoutAddresses)) ?? [];
 	if (suggestForCommand) return suggestForCommand(input);
 
-	const template = findBusinessTemplate(words);
+	const template = findBusinessTemplate(textWithoutAddresses);
 	const links = suggestLinks(input);
 	if (!template) return links.length > 0 ? links : undefined;
 	return uniqBy([...links, ...suggestForBusiness(input.page, template)], (suggestion) =>
@@ -105,9 +106,9 @@ function suggestOrder({ page: { blocks } }: ChatInput): Suggestion[] {
 }
 
 function suggestPreset(input: ChatInput): Suggestion[] {
-	const words = input.message.toLowerCase().split(/\P{L}+/u);
+	const tokens = input.message.toLowerCase().split(/\P{L}+/u);
 	const namedId = THEME_PRESET_IDS.find(
-		(id) => words.includes(id) || words.includes(THEME_PRESETS[id].name.ar),
+		(id) => tokens.includes(id) || tokens.includes(THEME_PRESETS[id].name.ar),
 	);
 	const darkId = /dark|داكن|غامق/i.test(input.message) ? "oud" : undefined;
 	const candidateIds = [

@@ -55,9 +55,11 @@ export function translateText(text: string, targetLanguage: Language): string {
 	const tokens = splitTokens(normalizeDigits(text));
 	const entries: GlossaryEntry[] = [];
 	while (tokens.length > 0) entries.push(...takeEntries(tokens, targetLanguage));
-	const words = orderAdjectives(entries, targetLanguage).map((entry) => entry[targetLanguage]);
+	const translatedTokens = orderAdjectives(entries, targetLanguage).map(
+		(entry) => entry[targetLanguage],
+	);
 	return upperFirst(
-		words
+		translatedTokens
 			.join(" ")
 			.replace(/ ([.,،!?؟:])/g, "$1")
 			.replaceAll(" و ", " و"),
