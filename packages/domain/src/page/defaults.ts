@@ -61,7 +61,7 @@ export function createMenuBlock(fields: InitialFields<MenuBlock, "position">): M
 		type: "menu",
 		id: MENU_BLOCK_ID,
 		hidden: false,
-		label: { en: "Menu", ar: "قائمة الطعام" },
+		label: { en: "Menu", ar: "القائمة" },
 		...fields,
 	};
 }
