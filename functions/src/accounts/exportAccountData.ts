@@ -20,11 +20,12 @@ const EXPORT_LIMIT: RateLimit = {
 };
 /** Per collection. Daily statistics, which grow fastest, reach it after 13 years. */
 const MAX_DOCUMENT_COUNT = 20_000;
-/** Sync state, repeated ids, and purchase tokens, which do not belong in a file that gets shared. */
+/** Sync and quota state, repeated ids, and purchase tokens, which do not belong in a file that gets shared. */
 const INTERNAL_FIELDS = [
 	"appliedSequenceNumbers",
 	"revision",
 	"isDeleting",
+	"aiReservations",
 	"nextCheckAt",
 	"ownerId",
 	"pageId",
