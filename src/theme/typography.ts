@@ -69,7 +69,18 @@ export function getTextStyle(variant: TextVariant, language: Language): TextStyl
 	return { fontFamily, fontSize, lineHeight: Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO) };
 }
 
-/** Text follows the system size up to 200%. Text that is already large, and tab labels, stop at 130%. */
+/** The largest font scale of text that shares a fixed width or stays on screen, such as a tab label or a badge. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
+// Text that is already large grows less, so that a long word still fits on a line.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+	title: 1.3,
+	metric: 1.3,
+	heading: 1.6,
+	tab: MAX_COMPACT_FONT_SCALE,
+};
+
+/** Text follows the system size up to 200%, unless its variant has a lower limit. */
 export function getMaxFontScale(variant: TextVariant): number {
-	return variant === "title" || variant === "metric" || variant === "tab" ? 1.3 : 2;
+	return MAX_FONT_SCALES[variant] ?? 2;
 }

@@ -2,8 +2,9 @@ import { extractSignInCode, SIGN_IN_CODE_LENGTH } from "@wijha/domain";
 import { range } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 import { Text } from "@/components/ui/Text";
+import { TextInput } from "@/components/ui/TextInput";
 import { createThemedStyles, DirectionScope, RADII } from "@/theme";
 
 const DIGIT_POSITIONS = range(SIGN_IN_CODE_LENGTH);

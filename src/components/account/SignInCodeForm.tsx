@@ -3,6 +3,7 @@ import { type CodeSignIn, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } f
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { AlertText } from "@/components/ui/AlertText";
 import { Text } from "@/components/ui/Text";
 import { isolateLtr } from "@/lib/bidi";
 import { playHaptic } from "@/lib/haptics";
@@ -79,9 +80,9 @@ export function SignInCodeForm({ email, onSignedIn }: SignInCodeFormProps): Reac
 					<ActivityIndicator aria-label={t("auth.code.checking")} color={colors.accent} />
 				)}
 				{codeError && (
-					<Text role="alert" variant="caption" color="error" align="center">
+					<AlertText variant="caption" color="error" align="center">
 						{t(`auth.code.errors.${codeError}`)}
-					</Text>
+					</AlertText>
 				)}
 				<AuthErrorBanner error={verification.error ?? signIn.error} onRetry={handleRetry} />
 			</View>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADII, useTheme } from "@/theme";
+import { MAX_COMPACT_FONT_SCALE, RADII, useTheme } from "@/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { TONE_COLORS, type Tone } from "./tones";
@@ -20,7 +20,12 @@ export function Badge({ label, tone = "neutral", icon, hasDot = false }: BadgePr
 		<View style={[styles.badge, { backgroundColor: colors[background] }]}>
 			{hasDot && <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />}
 			{icon && <Icon icon={icon} size={14} color={foreground} />}
-			<Text variant="captionMedium" color={foreground} style={styles.label}>
+			<Text
+				variant="captionMedium"
+				color={foreground}
+				maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+				style={styles.label}
+			>
 				{label}
 			</Text>
 		</View>

@@ -4,6 +4,7 @@ import Info from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADII, SIZES, useTheme } from "@/theme";
+import { AlertText } from "./AlertText";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -21,17 +22,13 @@ export function Banner({ message, tone = "accent", icon, action }: BannerProps):
 	const { colors } = useTheme();
 	const { foreground, background } = TONE_COLORS[tone];
 	const isAlert = tone === "error" || tone === "warning";
+	const MessageText = isAlert ? AlertText : Text;
 	return (
 		<View style={[styles.banner, { backgroundColor: colors[background] }]}>
 			<Icon icon={icon ?? (isAlert ? CircleAlert : Info)} size={18} color={foreground} />
-			<Text
-				role={isAlert ? "alert" : undefined}
-				aria-live="polite"
-				color={foreground}
-				style={styles.message}
-			>
+			<MessageText aria-live="polite" color={foreground} style={styles.message}>
 				{message}
-			</Text>
+			</MessageText>
 			{action && (
 				<Touchable onPress={action.onPress} style={styles.action}>
 					<Text variant="bodyMedium" color={foreground} align="center" style={styles.actionLabel}>

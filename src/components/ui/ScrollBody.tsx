@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from "react";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { type ReactNode, use, useState } from "react";
 import { type ScrollViewProps, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { createThemedStyles, SIZES } from "@/theme";
@@ -24,13 +25,19 @@ export function ScrollBody({
 }: ScrollBodyProps): ReactNode {
 	const styles = useStyles();
 	const bottomInset = useBottomInset();
+	const tabBarHeight = use(BottomTabBarHeightContext);
 	const [footerHeight, setFooterHeight] = useState(0);
+	const [viewportHeight, setViewportHeight] = useState(Infinity);
+	const [contentHeight, setContentHeight] = useState(0);
+	const isContentUnderFooter = contentHeight - SIZES.screenMargin > viewportHeight;
 	return (
 		<>
 			<KeyboardAwareScrollView
 				bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
 				keyboardShouldPersistTaps="handled"
 				refreshControl={refreshControl}
+				onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+				onContentSizeChange={(_width, height) => setContentHeight(height)}
 				style={styles.scrollView}
 				contentContainerStyle={[
 					styles.content,
@@ -41,10 +48,13 @@ export function ScrollBody({
 				{children}
 			</KeyboardAwareScrollView>
 			{footer && (
-				<KeyboardStickyView offset={{ opened: bottomInset }} style={{ paddingBottom: bottomInset }}>
+				<KeyboardStickyView
+					offset={{ opened: tabBarHeight ?? bottomInset }}
+					style={{ paddingBottom: bottomInset }}
+				>
 					<View
 						onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-						style={styles.footer}
+						style={[styles.footer, isContentUnderFooter && styles.dividedFooter]}
 					>
 						{footer}
 					</View>
@@ -61,6 +71,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		gap: 10,
 		paddingVertical: FOOTER_PADDING,
 		paddingHorizontal: SIZES.screenMargin,
+		borderTopWidth: 1,
+		borderTopColor: colors.background,
 		backgroundColor: colors.background,
 	},
+	dividedFooter: { borderTopColor: colors.border },
 }));

@@ -2,7 +2,14 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { createThemedStyles, RADII, SIZES, useAnimatedNumber, useLayoutDirection } from "@/theme";
+import {
+	createThemedStyles,
+	MAX_COMPACT_FONT_SCALE,
+	RADII,
+	SIZES,
+	useAnimatedNumber,
+	useLayoutDirection,
+} from "@/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -63,7 +70,7 @@ export function SegmentedControl<Value extends string | number>({
 							variant="bodyMedium"
 							color={color}
 							align="center"
-							maxFontSizeMultiplier={1.3}
+							maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
 							numberOfLines={1}
 							adjustsFontSizeToFit
 							style={styles.label}

@@ -1,21 +1,21 @@
 import { hasArabicLetters, type TextDirection } from "@wijha/domain";
-import { type ComponentRef, type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, type TextInputProps } from "react-native";
+import type { TextInputProps } from "react-native";
 import {
 	createThemedStyles,
 	DirectionScope,
-	getMaxFontScale,
 	getTextStyle,
 	RADII,
 	SIZES,
 	useLayoutDirection,
-	useTheme,
 } from "@/theme";
+import { AlertText } from "./AlertText";
 import { Section } from "./Section";
 import { Text } from "./Text";
+import { TextInput, type TextInputRef } from "./TextInput";
 
-export type TextFieldRef = ComponentRef<typeof TextInput>;
+export type TextFieldRef = TextInputRef;
 
 export interface TextFieldProps
 	extends Omit<TextInputProps, "style" | "onChange" | "onFocus" | "onBlur"> {
@@ -51,7 +51,6 @@ export function TextField({
 }: TextFieldProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const { colors } = useTheme();
 	const layoutDirection = useLayoutDirection();
 	const [isFocused, setIsFocused] = useState(false);
 	const [text, setText] = useImmediateText(value);
@@ -93,9 +92,6 @@ export function TextField({
 				{leading}
 				<TextInput
 					aria-label={label}
-					placeholderTextColor={colors.textSecondary}
-					cursorColor={colors.accent}
-					maxFontSizeMultiplier={getMaxFontScale("input")}
 					{...inputProps}
 					value={text}
 					onChangeText={handleChangeText}
@@ -117,9 +113,9 @@ export function TextField({
 				{trailing}
 			</DirectionScope>
 			{errorMessage ? (
-				<Text role="alert" aria-live="polite" variant="caption" color="error">
+				<AlertText variant="caption" color="error">
 					{errorMessage}
-				</Text>
+				</AlertText>
 			) : (
 				Boolean(hint) && (
 					<Text variant="caption" color="textSecondary">

@@ -5,6 +5,7 @@ import Search from "lucide-react-native/icons/search";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, SIZES } from "@/theme";
 import { Icon } from "../Icon";
@@ -67,6 +68,7 @@ export function PickerSheet<Value extends string>({
 			<FlashList
 				data={matchingOptions}
 				keyExtractor={(option) => option.value}
+				renderScrollComponent={KeyboardAwareScrollView}
 				keyboardShouldPersistTaps="handled"
 				keyboardDismissMode="on-drag"
 				maintainVisibleContentPosition={{ disabled: true }}
