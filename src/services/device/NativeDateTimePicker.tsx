@@ -31,29 +31,22 @@ function WheelPicker({
 	);
 }
 
-/** Android has no combined picker, so "datetime" opens the date dialog and then the time dialog. */
-function DialogPicker({
-	mode,
-	value,
-	timeZone,
-	onChange,
-	onDismiss,
-}: DateTimePickerProps): ReactNode {
-	function openDialog(dialogMode: "date" | "time", initialValue: Date): void {
-		DateTimePickerAndroid.open({
-			mode: dialogMode,
-			value: initialValue,
-			timeZoneName: timeZone,
-			onValueChange: (_event, date) =>
-				dialogMode === "date" ? openDialog("time", date) : onChange(date),
-			onDismiss,
-			onError: onDismiss,
-		});
-	}
-
-	const openFirstDialog = useEffectEvent(() =>
-		openDialog(mode === "datetime" ? "date" : "time", value),
-	);
-	useEffect(() => openFirstDialog(), []);
+function DialogPicker(props: DateTimePickerProps): ReactNode {
+	const handleMount = useEffectEvent(() => openDialog(props));
+	useEffect(() => handleMount(), []);
 	return null;
+}
+
+/** Android has no combined picker, so "datetime" opens the date dialog and then the time dialog. */
+function openDialog(props: DateTimePickerProps): void {
+	const { mode, value, timeZone, onChange, onDismiss } = props;
+	DateTimePickerAndroid.open({
+		mode: mode === "datetime" ? "date" : "time",
+		value,
+		timeZoneName: timeZone,
+		onValueChange: (_event, date) =>
+			mode === "datetime" ? openDialog({ ...props, mode: "time", value: date }) : onChange(date),
+		onDismiss,
+		onError: onDismiss,
+	});
 }

@@ -2,6 +2,9 @@ import { type ReactNode, useReducer } from "react";
 import { WebView, type WebViewNavigation } from "react-native-webview";
 import type { HtmlViewProps } from "./deviceServices";
 
+/** UIScrollView's normal rate. The library's default of 0 stops a flick at once, and Android accepts only a number. */
+const SCROLL_DECELERATION_RATE = 0.998;
+
 export function NativeHtmlView({
 	html,
 	accessibilityLabel,
@@ -27,6 +30,7 @@ export function NativeHtmlView({
 			onContentProcessDidTerminate={remountWebView}
 			onRenderProcessGone={remountWebView}
 			allowsLinkPreview={false}
+			decelerationRate={SCROLL_DECELERATION_RATE}
 			style={{ backgroundColor: "transparent" }}
 		/>
 	);
