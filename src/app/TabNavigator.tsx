@@ -13,6 +13,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactNode {
 	const isGuest = useIsGuest();
+	// freezeOnBlur stays off, because quick tab changes can then leave the wrong tab on screen:
+	// https://github.com/software-mansion/react-native-screens/issues/4518
 	return (
 		<Tab.Navigator
 			initialRouteName={isGuest ? "Editor" : "Dashboard"}
