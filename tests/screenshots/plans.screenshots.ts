@@ -46,7 +46,20 @@ defineScreenshotFlow("plans", async ({ page, t, captureScreen }) => {
 	await openTab(page, t("common.tabs.Dashboard"));
 	await pressButton(page, t("dashboard.settings"));
 	await pressButton(page, new RegExp(`^${t("settings.plan")}`));
+	await page.getByRole("button", { name: purchaseLabel }).waitFor({ state: "hidden" });
+	await captureAfterText(t("plans.manage"), "plans-subscribed");
 	await pressButton(page, t("plans.manage"));
 	await pressButton(page, "Fail payment");
 	await captureAfterText(t("plans.gracePeriod"), "plans-grace-period");
+});
+
+defineScreenshotFlow("plans for a guest", async ({ page, t, captureScreen }) => {
+	await page.goto("/");
+	await pressButton(page, t("auth.welcome.tryAsGuest"));
+	await openTab(page, t("common.tabs.Dashboard"));
+	await pressButton(page, t("dashboard.settings"));
+	await pressButton(page, new RegExp(`^${t("settings.plan")}`));
+	await page.getByRole("radio", { name: t("plans.periods.month"), exact: true }).click();
+	await page.getByText("$7.99").waitFor();
+	await captureScreen("plans-guest");
 });

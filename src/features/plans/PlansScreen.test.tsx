@@ -41,6 +41,14 @@ describe("PlansScreen", () => {
 		expect(screen.getByText("You have used all 5 links on Free.")).toBeOnTheScreen();
 	});
 
+	it.each(["5 روابط وقسمان و10 أصناف", "25 رابطاً و10 أقسام و50 صنفاً"])(
+		"lists the limits with Arabic plural forms: %s",
+		async (expectedText) => {
+			await renderPlans({ language: "ar" });
+			expect(screen.getByText(expectedText)).toBeOnTheScreen();
+		},
+	);
+
 	it("selects the lowest plan that raises the limit", async () => {
 		await renderPlans({ params: { limit: "badgeRemoval" } });
 		expect(screen.getByRole("button", { name: "Purchase Pro" })).toBeOnTheScreen();

@@ -10,7 +10,7 @@ import { Icon } from "@/components/ui/Icon";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
-import type { ColorName } from "@/theme";
+import { type ColorName, MAX_COMPACT_FONT_SCALE } from "@/theme";
 
 const LIMIT_NAMES = Object.keys(PLAN_LIMITS.free) as PlanLimitName[];
 
@@ -28,6 +28,7 @@ export function ComparisonTable({ selectedPlan }: { selectedPlan: Plan }): React
 							<Text
 								variant="captionMedium"
 								color={getColumnColor(plan)}
+								maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
 								numberOfLines={1}
 								adjustsFontSizeToFit
 							>
@@ -38,7 +39,11 @@ export function ComparisonTable({ selectedPlan }: { selectedPlan: Plan }): React
 				</View>
 				{LIMIT_NAMES.map((limit) => (
 					<View key={limit} accessible aria-label={describeRow(t, limit)} style={styles.row}>
-						<Text variant="caption" style={styles.labelCell}>
+						<Text
+							variant="caption"
+							maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+							style={styles.labelCell}
+						>
 							{t(`plans.comparison.rows.${limit}`)}
 						</Text>
 						{PLANS.map((plan) => (
@@ -58,7 +63,7 @@ function LimitValue({ value, color }: { value: number | boolean; color: ColorNam
 		return <Icon icon={value ? Check : Minus} size={16} color={color} />;
 	if (value === Infinity) return <Icon icon={InfinityIcon} size={18} color={color} />;
 	return (
-		<Text variant="figure" color={color}>
+		<Text variant="figure" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
 			{value}
 		</Text>
 	);
@@ -79,6 +84,6 @@ function describeValue(t: TFunction, value: number | boolean): string {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", minHeight: 42, paddingVertical: 6 },
-	labelCell: { flex: 1.6 },
-	valueCell: { flex: 1, alignItems: "center" },
+	labelCell: { flex: 1 },
+	valueCell: { width: "21%", alignItems: "center" },
 });

@@ -11,6 +11,7 @@ import { useServices } from "@/services/services";
 import { useAccountStore, useIsGuest } from "@/stores/accountStore";
 import { useIsOnline } from "@/stores/connectionStore";
 import { useSettingsStore } from "@/stores/settingsStore";
+import { MAX_COMPACT_FONT_SCALE } from "@/theme";
 import type { Storefront } from "../hooks/useStorefront";
 
 interface PlanActionProps {
@@ -112,7 +113,12 @@ function ManageAction({
 
 function Terms({ text }: { text: string }): ReactNode {
 	return (
-		<Text variant="caption" color="textSecondary" align="center">
+		<Text
+			variant="caption"
+			color="textSecondary"
+			align="center"
+			maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+		>
 			{text}
 		</Text>
 	);

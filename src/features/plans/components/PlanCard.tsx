@@ -7,9 +7,13 @@ import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
+import { useRowHeight } from "@/components/ui/sortable-list/useRowHeight";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { createThemedStyles, RADII } from "@/theme";
+
+/** Between the English and the Arabic line height, so that a check mark centres on the first line of either. */
+const FEATURE_LINE_HEIGHT = 23;
 
 interface PlanCardProps {
 	plan: Plan;
@@ -32,6 +36,7 @@ export function PlanCard({
 }: PlanCardProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
+	const featureLineHeight = useRowHeight(FEATURE_LINE_HEIGHT, FEATURE_LINE_HEIGHT);
 	const features = t(`plans.features.${plan}`, { returnObjects: true, ...PLAN_LIMITS[plan] });
 	return (
 		<Touchable role="radio" aria-checked={isSelected} haptic="selection" onPress={onSelect}>
@@ -57,7 +62,9 @@ export function PlanCard({
 				</View>
 				{features.map((feature) => (
 					<View key={feature} style={styles.feature}>
-						<Icon icon={Check} size={16} color="accent" />
+						<View style={[styles.checkMark, { height: featureLineHeight }]}>
+							<Icon icon={Check} size={16} color="accent" />
+						</View>
 						<Text color="textSecondary" style={styles.featureText}>
 							{feature}
 						</Text>
@@ -81,6 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 	},
 	name: { flexGrow: 1 },
 	price: { flexDirection: "row", alignItems: "center", gap: 5 },
-	feature: { flexDirection: "row", alignItems: "center", gap: 8 },
+	feature: { flexDirection: "row", gap: 8 },
+	checkMark: { justifyContent: "center" },
 	featureText: { flex: 1 },
 }));

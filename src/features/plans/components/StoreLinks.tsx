@@ -1,40 +1,57 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useOpenSitePage } from "@/components/account/useOpenSitePage";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { SIZES } from "@/theme";
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, RADII, SIZES } from "@/theme";
 
 export function StoreLinks({ onRestore }: { onRestore(): void }): ReactNode {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const openSitePage = useOpenSitePage();
 	return (
 		<View style={styles.row}>
-			<Touchable onPress={onRestore} style={styles.link}>
-				<Text variant="captionMedium">{t("plans.restore")}</Text>
-			</Touchable>
-			{(["terms", "privacy"] as const).map((route) => (
-				<Touchable key={route} role="link" onPress={() => openSitePage(route)} style={styles.link}>
-					<Text variant="captionMedium">{t(`plans.${route}`)}</Text>
-				</Touchable>
-			))}
+			<StoreLink label={t("plans.restore")} role="button" onPress={onRestore} />
+			<View style={styles.separator} />
+			<StoreLink label={t("plans.terms")} role="link" onPress={() => openSitePage("terms")} />
+			<View style={styles.separator} />
+			<StoreLink label={t("plans.privacy")} role="link" onPress={() => openSitePage("privacy")} />
 		</View>
 	);
 }
 
-const styles = StyleSheet.create({
+interface StoreLinkProps {
+	label: string;
+	role: "button" | "link";
+	onPress(): void;
+}
+
+function StoreLink({ label, role, onPress }: StoreLinkProps): ReactNode {
+	const styles = useStyles();
+	return (
+		<Touchable role={role} onPress={onPress} style={styles.link}>
+			<Text variant="captionMedium" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+				{label}
+			</Text>
+		</Touchable>
+	);
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
 	row: {
 		flexDirection: "row",
 		flexWrap: "wrap",
-		justifyContent: "center",
-		columnGap: 20,
-		marginVertical: -10,
-	},
-	link: {
-		minHeight: SIZES.touchTarget,
-		minWidth: SIZES.touchTarget,
 		alignItems: "center",
 		justifyContent: "center",
+		marginVertical: -10,
+		marginHorizontal: -SIZES.screenMargin,
 	},
-});
+	link: { minHeight: SIZES.touchTarget, justifyContent: "center", paddingHorizontal: 8 },
+	separator: {
+		width: 3,
+		height: 3,
+		borderRadius: RADII.full,
+		backgroundColor: colors.textSecondary,
+	},
+}));
