@@ -4,7 +4,7 @@ import { cleanInput } from "../text";
 const SENDER_PREFIX_PATTERN = /^\[[^\]]{0,30}\p{Nd}:\p{Nd}{2}[^\]]{0,30}\] [^:]{1,40}: /u;
 const BULLET_PATTERN =
 	/^(?:[-–—•·●○◦▪■►‣>]\s*|\* (?=[^*]*$)|(?![0٠])\p{Nd}{1,3}(?:[.)]|\s?-(?=\s))(?!\p{Nd})\s*)/u;
-const DECORATION_PATTERN = /[\s*_~#=:;|/,،؛.…·•<>[\]–—\-\p{So}\p{Sk}]|\ufe0f|\u200d/u;
+const DECORATION_PATTERN = /[\s*_~#=:;|/,،؛.…·•<>←→⇒[\]–—\-\p{So}\p{Sk}]|\ufe0f|\u200d/u;
 
 interface ChatLine {
 	/** The line without its sender and its bullet or number. */

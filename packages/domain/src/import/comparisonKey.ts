@@ -14,8 +14,8 @@ export function getComparisonKey(text: string): string {
 
 /** Lists the folded words and numbers of `text`, without the Arabic article: "بالإنجليزية" gives "انجليزيه". */
 export function listKeywords(text: string): string[] {
-	const words = getComparisonKey(text).match(/\p{L}+|\d+/gu) ?? [];
-	return words.map((word) => word.replace(/^ب?ال(?=..)/, ""));
+	const tokens = getComparisonKey(text).match(/\p{L}+|\d+/gu) ?? [];
+	return tokens.map((token) => token.replace(/^ب?ال(?=..)/, ""));
 }
 
 /** Returns a function that finds the key whose comma-separated synonyms include a text, however it is spelled. */

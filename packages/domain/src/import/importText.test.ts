@@ -1,4 +1,9 @@
-import { decodeImportFile, MAX_IMPORT_BYTES, prepareImportText } from "./importText";
+import {
+	decodeImportFile,
+	MAX_IMPORT_BYTES,
+	prepareImportText,
+	splitImportRows,
+} from "./importText";
 
 describe("decodeImportFile", () => {
 	it("decodes UTF-8 without its byte order mark", () => {
@@ -30,5 +35,19 @@ describe("prepareImportText", () => {
 
 	it("replaces Arabic presentation forms with letters", () => {
 		expect(prepareImportText("\ufeb7\ufe8e\ufef1")).toEqual({ ok: true, value: "شاي" });
+	});
+});
+
+describe("splitImportRows", () => {
+	it("counts empty rows", () => {
+		expect(splitImportRows('"Tea, hot",5\r\n\r\nPizza 12",30')).toEqual([
+			'"Tea, hot",5',
+			"",
+			'Pizza 12",30',
+		]);
+	});
+
+	it("returns undefined when a quoted cell spans two lines", () => {
+		expect(splitImportRows('Tea,"Hot\nand sweet",5')).toBeUndefined();
 	});
 });

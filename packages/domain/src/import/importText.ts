@@ -24,6 +24,8 @@ const WORKBOOK_SIGNATURES = [
 	[0xd0, 0xcf, 0x11, 0xe0],
 ];
 const ARABIC_PRESENTATION_FORMS = /[\ufb50-\ufdef\ufe70-\ufefc]+/g;
+const LINE_BREAK_PATTERN = /\r\n|[\r\n\u2028\u2029]/g;
+const UNCLOSED_CELL_PATTERN = /(?:^|[\t;؛|,،]) *"(?:[^"]|"")*$/;
 
 export function decodeImportFile(bytes: Uint8Array): Result<string, ImportError> {
 	if (bytes.length > MAX_IMPORT_BYTES) return { ok: false, error: "tooLarge" };
@@ -48,8 +50,17 @@ export function prepareImportText(text: string): Result<string, ImportError> {
 	return {
 		ok: true,
 		value: text
-			.replace(/\r\n?|[\u2028\u2029]/g, "\n")
+			.replace(LINE_BREAK_PATTERN, "\n")
 			.replace(/\p{Zs}/gu, " ")
 			.replace(ARABIC_PRESENTATION_FORMS, (glyphs) => glyphs.normalize("NFKC")),
 	};
+}
+
+/**
+ * Splits `text` into the rows that a RowError's rowNumber counts. Returns undefined when a quoted
+ * cell spans several lines, because a row is then not one line.
+ */
+export function splitImportRows(text: string): string[] | undefined {
+	const lines = text.split(LINE_BREAK_PATTERN);
+	return lines.some((line) => UNCLOSED_CELL_PATTERN.test(line)) ? undefined : lines;
 }

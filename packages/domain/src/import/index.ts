@@ -1,5 +1,10 @@
 export { formatCsv } from "./formatCsv";
-export { decodeImportFile, type ImportError, MAX_IMPORT_BYTES, type RowError } from "./importText";
+export {
+	decodeImportFile,
+	type ImportError,
+	MAX_IMPORT_BYTES,
+	splitImportRows,
+} from "./importText";
 export { mergeLinkImport } from "./links/mergeLinkImport";
 export { type LinkImport, parseLinkImport } from "./links/parseLinkImport";
 export { formatMenuCsv } from "./menu/formatMenuCsv";

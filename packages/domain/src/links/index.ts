@@ -1,4 +1,3 @@
-export { parseEmailAddress } from "./contactLinks";
 export * from "./linkDisplay";
 export * from "./linkKinds";
 export { buildLinkUrl, isPhoneLinkKind } from "./linkUrl";

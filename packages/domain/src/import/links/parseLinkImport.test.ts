@@ -36,6 +36,7 @@ describe("parseLinkImport", () => {
 	it.each([
 		["1. Book now: example.com", "Book now", ""],
 		["example.com - Book now", "Book now", ""],
+		["example.com ← Book now", "Book now", ""],
 		["Book now\nexample.com", "Book now", ""],
 		["- [Book now](https://example.com)", "Book now", ""],
 		["Book now,https://example.com", "Book now", ""],

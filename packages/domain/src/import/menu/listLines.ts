@@ -57,7 +57,8 @@ function parseLine(rawLine: string, currency: string): Pick<ListLine, "text" | "
 function classifyText(text: string, hasBullet: boolean): ListLine["form"] {
 	if (TAX_NOTE_PATTERN.test(text) || TABLE_ROW_PATTERN.test(text)) return "note";
 	if (HEADING_PATTERN.test(text)) return "heading";
-	if (hasBullet) return "bullet";
+	// The first dash of "--- Teas ---" was removed as a bullet.
+	if (hasBullet) return /[-–—•]$/.test(text) ? "heading" : "bullet";
 	const isShort = Object.values(parseName(text)).every(
 		(slot) => slot.split(" ").length <= MAX_PHRASE_WORD_COUNT,
 	);

@@ -1,66 +1,72 @@
-import { CALORIE_UNIT_PATTERN, parseCalories } from "../../menu";
+import { CALORIE_UNIT_PATTERN, getCurrencyDecimalCount, parseCalories } from "../../menu";
 import { trimDecoration } from "../chatLines";
 import { fillEmptySlots, splitByScript } from "../splitByScript";
 import { parsePriceCell } from "./cellValues";
 import { createImportedItem, type ImportedItem, type RowResult, rejectRow } from "./importedItem";
 import { findLineAmounts, type LineAmount } from "./lineAmounts";
+import { findLineOptions } from "./lineOptions";
 import {
 	isBetweenTranslations,
 	isCompetingAmount,
 	isPriceAmount,
 	listTextsAround,
 } from "./priceLocation";
-import { findSizeName, type OptionText, parsePriceOptions } from "./priceOptions";
+import { parsePriceOptions } from "./priceOptions";
 
 const CALORIES_PATTERN = new RegExp(
 	`\\(?(?<![\\p{Nd}.,])(\\p{Nd}{1,4}) ?(?:${CALORIE_UNIT_PATTERN.source})(?!\\p{L})\\)?`,
 	"iu",
 );
-/** Capture the word, or the number and its unit, before a price. */
-const SIZE_PATTERNS = [
-	/\(?(?<!\p{L})(\p{L}+)\)?[\s:=-]*$/u,
-	/\(?(?<!\p{Nd})(\p{Nd}+ ?\p{L}+)\)?[\s:=-]*$/u,
-];
+const SOLD_OUT_PATTERN =
+	/\(?(?:sold ?out|out of stock|غير متوفرة?|نف[دذ]ت الكمية)[^\p{L}\p{Nd}]*$/iu;
+/** Captures an amount in thousandths of a dinar or an Omani rial. */
+const MINOR_UNIT_PATTERN = /(?<![\p{Nd}.,٫])(\p{Nd}{1,3}) ?(?:fils|baisa|فلس|بيسة)(?!\p{L})/giu;
+const UNSTATED_PRICE_PATTERN =
+	/\(?(?:ask us|price on request|market price|(?:السعر )?حسب (?:الطلب|الطول|الوزن))\P{L}*$/iu;
+// The English word needs a separator before it, because "Gluten free" is not a price.
+const FREE_PRICE_PATTERN = /(?:(?::| [-–—]) free| مجان(?:اً?|ًا))[^\p{L}\p{Nd}]*$/iu;
+/** Captures the name and the list in "Latte (milk, coffee)", "Latte: milk, coffee" and "Latte - milk, coffee". */
+const INGREDIENTS_PATTERN = /^([^,،]+?)( \([^()]+[,،] [^()]+\)|(?::| [-–—]) [^-–—,،]+[,،] .+)$/;
 const MAX_AMOUNT_COUNT = 12;
 
-/** Parses a line such as "Latte / لاتيه - 18 SAR". Returns undefined when it has no price. */
+/** Parses a line such as "Latte / لاتيه - 18 SAR". Returns undefined when it is not an item. */
 export function parseItemLine(line: string, currency: string): RowResult<ImportedItem> | undefined {
 	const calories = parseCalories(CALORIES_PATTERN.exec(line)?.[1] ?? "");
-	const text = line.replace(CALORIES_PATTERN, "");
+	const soldOut = SOLD_OUT_PATTERN.test(line) ? true : null;
+	const text = convertMinorUnits(line, currency)
+		.replace(SOLD_OUT_PATTERN, "")
+		.replace(CALORIES_PATTERN, "")
+		.replace(FREE_PRICE_PATTERN, ": 0");
 	const amounts = findLineAmounts(text);
 	if (amounts.length > MAX_AMOUNT_COUNT) return rejectRow("ambiguousPrice", line);
 	const item =
-		parseSizedItem(text, amounts, currency) ?? parseSinglePriceItem(text, amounts, currency);
+		parseItemWithOptions(text, amounts, currency) ??
+		parseSinglePriceItem(text, amounts, currency) ??
+		parseUnpricedItem(text, currency);
 	return item?.ok && calories.ok
-		? { ok: true, value: { ...item.value, calories: calories.value } }
+		? { ok: true, value: { ...item.value, calories: calories.value, soldOut } }
 		: item;
 }
 
-/** Parses a line such as "Latte small 12 / large 15" or "Massage 30 min 120, 60 min 200". */
-function parseSizedItem(
+/** Rewrites "750 fils" as "0.750". */
+function convertMinorUnits(line: string, currency: string): string {
+	if (getCurrencyDecimalCount(currency) !== 3) return line;
+	return line.replace(
+		MINOR_UNIT_PATTERN,
+		(_match, digits: string) => `0.${digits.padStart(3, "0")}`,
+	);
+}
+
+function parseItemWithOptions(
 	text: string,
 	amounts: readonly LineAmount[],
 	currency: string,
 ): RowResult<ImportedItem> | undefined {
-	if (amounts.length < 2) return undefined;
-	const options: OptionText[] = [];
-	let nameEnd = text.length;
-	for (const amount of [...amounts].reverse()) {
-		if (amount.start >= nameEnd) continue;
-		const sizeMatch = SIZE_PATTERNS.map((pattern) =>
-			pattern.exec(text.slice(0, amount.start)),
-		).find((match) => findSizeName(match?.[1] ?? ""));
-		const sizeName = findSizeName(sizeMatch?.[1] ?? "");
-		if (!sizeMatch || !sizeName || /\p{L}/u.test(text.slice(amount.end, nameEnd))) break;
-		options.unshift({ name: sizeName, priceText: amount.text });
-		nameEnd = sizeMatch.index;
-	}
-	if (options.length < 2) return undefined;
-	const name = trimDecoration(text.slice(0, nameEnd));
-	const prices = parsePriceOptions(options, currency);
-	return prices.ok
-		? { ok: true, value: createImportedItem({ name: splitByScript(name), ...prices.value }) }
-		: prices;
+	const lineOptions = findLineOptions(text, amounts);
+	if (!lineOptions) return undefined;
+	const name = splitByScript(lineOptions.itemName);
+	const prices = parsePriceOptions(lineOptions.options, currency);
+	return prices.ok ? { ok: true, value: createImportedItem({ name, ...prices.value }) } : prices;
 }
 
 function parseSinglePriceItem(
@@ -73,13 +79,31 @@ function parseSinglePriceItem(
 	if (amounts.some((other) => other !== amount && isCompetingAmount(text, other, amount)))
 		return rejectRow("ambiguousPrice", text);
 	const price = parsePriceCell(amount.text, currency);
-	if (!price.ok) return price;
+	return price.ok
+		? { ok: true, value: createImportedItem({ ...parseItemTexts(text, amount), ...price.value }) }
+		: price;
+}
 
-	const [name = "", description = ""] = listTextsAround(text, amount).filter(Boolean);
-	const texts = isBetweenTranslations(text, amount)
-		? { name: fillEmptySlots(splitByScript(name), splitByScript(description)) }
-		: { name: splitByScript(name), description: parseDescription(description) };
-	return { ok: true, value: createImportedItem({ ...texts, ...price.value }) };
+function parseItemTexts(
+	text: string,
+	price: LineAmount,
+): Pick<ImportedItem, "name"> & Partial<ImportedItem> {
+	const [firstText = "", secondText = ""] = listTextsAround(text, price).filter(Boolean);
+	if (isBetweenTranslations(text, price))
+		return { name: fillEmptySlots(splitByScript(firstText), splitByScript(secondText)) };
+	if (secondText !== "")
+		return { name: splitByScript(firstText), description: parseDescription(secondText) };
+	const [, name = firstText, ingredients = ""] = INGREDIENTS_PATTERN.exec(firstText) ?? [];
+	return { name: splitByScript(name), description: parseDescription(ingredients) };
+}
+
+/** Parses a line such as "Cake of the day - ask us". The remark becomes the description. */
+function parseUnpricedItem(text: string, currency: string): RowResult<ImportedItem> | undefined {
+	const remark = UNSTATED_PRICE_PATTERN.exec(text);
+	if (!remark) return undefined;
+	const name = splitByScript(trimDecoration(text.slice(0, remark.index)));
+	const description = parseDescription(remark[0]);
+	return { ok: true, value: createImportedItem({ name, description, currency }) };
 }
 
 export function parseDescription(text: string): ImportedItem["description"] {

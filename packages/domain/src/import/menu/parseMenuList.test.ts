@@ -18,6 +18,10 @@ describe("an item line", () => {
 		["[08/01/2027, 10:15] Sara: Tea 5", "Tea = 5.00"],
 		["Bridal 1,250.00", "Bridal = 1250.00"],
 		["Extra shot +3", "Extra shot = 3.00"],
+		["Syrup + 2", "Syrup = 2.00"],
+		["Water - free", "Water = 0.00"],
+		["استشارة مجاناً", "استشارة = 0.00"],
+		["Combo: burger x 2, fries 35", "Combo = 35.00"],
 		["Gel 50", "Gel = 50.00"],
 		["V60 18", "V60 = 18.00"],
 		["7up 3", "7up = 3.00"],
@@ -30,6 +34,9 @@ describe("an item line", () => {
 		["Latte large 15", "Latte large = 15.00"],
 		["Latte: small 12, large 15 SAR", "Latte = Small 12.00, Large 15.00"],
 		["لاتيه صغير ١٢ / كبير ١٥", "لاتيه = Small 12.00, Large 15.00"],
+		["سشوار قصير ٥ / وسط ٧ / طويل ١٠", "سشوار = Short 5.00, Medium 7.00, Long 10.00"],
+		["Gel: hands 8.5, feet 10", "Gel = hands 8.50, feet 10.00"],
+		["Beans: 250g 65 / 1kg 180", "Beans = 250g 65.00, 1kg 180.00"],
 	])("reads %s", (line, expectedSummary) => {
 		expect(summarizeMenu(line)).toEqual([expectedSummary]);
 	});
@@ -45,6 +52,35 @@ describe("an item line", () => {
 	])("reports %s as ambiguous", (line) => {
 		expect(summarizeMenu(line)).toEqual(["row 1: ambiguousPrice"]);
 	});
+
+	it("reports the whole line of a refused price", () => {
+		expect(parseTestMenu("Oil bath 7,500", "KWD").rowErrors).toEqual([
+			{ rowNumber: 1, error: "ambiguousComma", text: "Oil bath 7,500" },
+		]);
+	});
+
+	it.each([
+		["قص غرة ٧٥٠ فلس", "0.750"],
+		["Water 50 fils", "0.050"],
+	])("reads %s as a fraction of a dinar", (line, price) => {
+		expect(parseTestMenu(line, "KWD").items).toMatchObject([{ price }]);
+	});
+
+	it.each(["Kunafa cheesecake 28 SOLD OUT", "كنافة ٢٨ (غير متوفر)"])(
+		"reads %s as sold out",
+		(line) => {
+			expect(parseTestMenu(line).items).toMatchObject([{ price: "28.00", soldOut: true }]);
+		},
+	);
+
+	it.each(["Karak (tea, milk) 6", "Karak: tea, milk 6", "Karak - tea, milk - 6"])(
+		"reads the ingredients of %s as its description",
+		(line) => {
+			expect(parseTestMenu(line).items).toMatchObject([
+				{ name: { en: "Karak" }, description: { en: "tea, milk" } },
+			]);
+		},
+	);
 
 	it("reads calories apart from the price", () => {
 		expect(parseTestMenu("Latte 18 (120 kcal)").items).toMatchObject([
@@ -65,7 +101,7 @@ describe("an item line", () => {
 });
 
 describe("a message", () => {
-	it.each(["Teas", "Teas:", "*Teas*", "## Teas", "=== Teas ===", "🍵 Teas 🍵"])(
+	it.each(["Teas", "Teas:", "*Teas*", "## Teas", "=== Teas ===", "--- Teas ---", "🍵 Teas 🍵"])(
 		"reads the heading %s",
 		(heading) => {
 			expect(summarizeMenu(`Cake 9\n\n${heading}\nMint 5`)).toEqual([
@@ -112,6 +148,11 @@ describe("a message", () => {
 			"Teas\nكرك 5\nنعناع 6",
 			["Teas > كرك = 5.00", "Teas > نعناع = 6.00"],
 		],
+		[
+			"an item whose price is on request",
+			"Tea 5\nCake of the day - ask us",
+			["Tea = 5.00", "Cake of the day = null"],
+		],
 		["a bulleted item without a price", "- Tea 5\n- Water", ["Tea = 5.00", "Water = null"]],
 		[
 			"a list without prices",
@@ -122,14 +163,16 @@ describe("a message", () => {
 		expect(summarizeMenu(text)).toEqual(expectedSummary);
 	});
 
-	it.each(["Water", "All prices include 15% VAT", "To order call us on 051 234 5678"])(
-		"reports %j between items instead of guessing",
-		(line) => {
-			expect(summarizeMenu(`Tea 5\n${line}\nCake 9`)).toEqual([
-				"Tea = 5.00",
-				"Cake = 9.00",
-				"row 2: missingPrice",
-			]);
-		},
-	);
+	it.each([
+		"Water",
+		"Gluten free",
+		"All prices include 15% VAT",
+		"To order call us on 051 234 5678",
+	])("reports %j between items instead of guessing", (line) => {
+		expect(summarizeMenu(`Tea 5\n${line}\nCake 9`)).toEqual([
+			"Tea = 5.00",
+			"Cake = 9.00",
+			"row 2: missingPrice",
+		]);
+	});
 });

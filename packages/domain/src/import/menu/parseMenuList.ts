@@ -19,10 +19,12 @@ export function parseMenuList(rawLines: readonly string[], currency: string): Pa
 	let category = EMPTY_LOCALIZED_TEXT;
 	let hasUnmarkedHeadings = false;
 
-	function appendRow({ rowNumber }: ListLine, result: RowResult<ImportedItem>): void {
+	function appendRow({ rowNumber, text }: ListLine, result: RowResult<ImportedItem>): void {
 		rows.push({
 			rowNumber,
-			result: result.ok ? validateImportedItem({ ...result.value, category }) : result,
+			result: result.ok
+				? validateImportedItem({ ...result.value, category })
+				: rejectRow(result.error.error, text),
 		});
 	}
 

@@ -9,7 +9,7 @@ const MIN_SECOND_PRICE_RATIO = 0.25;
 /** Returns the text before and after `amount`, without its brackets or the Arabic "بـ" (for). */
 export function listTextsAround(text: string, { start, end }: LineAmount): [string, string] {
 	return [
-		trimDecoration(text.slice(0, start).replace(/[(+]$| بـ* ?$/, "")),
+		trimDecoration(text.slice(0, start).replace(/[(+] ?$| بـ* ?$/, "")),
 		trimDecoration(text.slice(end).replace(/^\)/, "")),
 	];
 }
@@ -45,12 +45,18 @@ export function isCompetingAmount(text: string, other: LineAmount, price: LineAm
 	const precedesTranslation =
 		/\p{L}/u.test(gap) && hasArabicLetters(gap) !== hasArabicLetters(text.slice(0, other.start));
 	if (precedesTranslation) return false;
-	const ratio = readNumber(other) / readNumber(price);
+	const ratio = readNumber(other.text) / readNumber(price.text);
 	const endsClause = /^ *[/|,،;؛–—-].*\p{L}/u.test(gap);
 	const startsRange = /^ *(?:[|,،–—-]|to|إلى|الى)? *$/.test(gap) && ratio < 1;
 	return (endsClause || startsRange) && ratio >= MIN_SECOND_PRICE_RATIO;
 }
 
-function readNumber({ text }: LineAmount): number {
+/** Whether priceTexts can be the prices of one item. The 2 of "burger x 2, fries 35" is a quantity. */
+export function areComparablePrices(priceTexts: readonly string[]): boolean {
+	const prices = priceTexts.map(readNumber);
+	return Math.min(...prices) / Math.max(...prices) >= MIN_SECOND_PRICE_RATIO;
+}
+
+function readNumber(text: string): number {
 	return Number.parseFloat(normalizeDigits(text).replace(/^\D+/, ""));
 }

@@ -11,6 +11,8 @@ const SIZE_NAMES = {
 	regular: { en: "Regular", ar: "عادي" },
 	single: { en: "Single", ar: "سنجل" },
 	double: { en: "Double", ar: "دبل" },
+	short: { en: "Short", ar: "قصير" },
+	long: { en: "Long", ar: "طويل" },
 	hot: { en: "Hot", ar: "ساخن" },
 	iced: { en: "Iced", ar: "بارد" },
 } satisfies Record<string, LocalizedText>;
@@ -22,6 +24,8 @@ const findSize = createSynonymLookup<keyof typeof SIZE_NAMES>({
 	regular: "regular, عادي",
 	single: "single, سنجل, سنقل, مفرد",
 	double: "double, دبل, مزدوج",
+	short: "short, قصير",
+	long: "long, طويل",
 	hot: "hot, ساخن, حار",
 	iced: "iced, cold, بارد",
 });
