@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
-import { createTestUser } from "@wijha/domain/test";
+import { act, screen } from "@testing-library/react-native";
+import { createTestContent, createTestLinks, createTestUser } from "@wijha/domain/test";
+import { useAccountStore } from "@/stores/accountStore";
 import { createTestBillingService, TEST_RECEIPT } from "@/test/billingService";
 import { renderScreen } from "@/test/renderScreen";
 import { pressButton, selectOption } from "@/test/userActions";
@@ -52,6 +53,18 @@ describe("PlansScreen", () => {
 	it("selects the lowest plan that raises the limit", async () => {
 		await renderPlans({ params: { limit: "badgeRemoval" } });
 		expect(screen.getByRole("button", { name: "Purchase Pro" })).toBeOnTheScreen();
+	});
+
+	it("skips a plan that would hide part of the page", async () => {
+		const content = createTestContent({ blocks: createTestLinks(26) });
+		await renderPlans({ content, params: { limit: "links" } });
+		expect(screen.getByRole("radio", { name: /^Pro/ })).toBeChecked();
+	});
+
+	it("selects the subscriber's plan when the account loads after it has opened", async () => {
+		await renderPlans();
+		await act(() => useAccountStore.setState({ user: createTestUser({ plan: "pro" }) }));
+		expect(screen.getByRole("radio", { name: /^Pro/ })).toBeChecked();
 	});
 
 	it("describes each row of the comparison to screen readers", async () => {

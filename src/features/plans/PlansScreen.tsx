@@ -13,6 +13,7 @@ import type { StackScreenProps } from "@/lib/routes";
 import type { Offer } from "@/services/billing/billingService";
 import { useServices } from "@/services/services";
 import { useIsGuest, usePlan } from "@/stores/accountStore";
+import { usePageStore } from "@/stores/pageStore";
 import { CheckoutNotice } from "./components/CheckoutNotice";
 import { ComparisonTable } from "./components/ComparisonTable";
 import { LimitBanner } from "./components/LimitBanner";
@@ -27,17 +28,20 @@ import { calculateYearlySavingPercent, getSuggestedPlan } from "./planOffers";
 export function PlansScreen({ navigation, route }: StackScreenProps<"Plans">): ReactNode {
 	const { t } = useTranslation();
 	const { billing } = useServices();
-	const limit = route.params?.limit;
 	const isGuest = useIsGuest();
 	const currentPlan = usePlan();
+	const content = usePageStore((page) => page.content);
 	const subscription = useSubscription();
 	const storefront = useStorefront();
 	const { products, checkout } = storefront;
 
 	const [initialPlan] = useState(currentPlan);
-	const [selectedPlan, setSelectedPlan] = useState(getSuggestedPlan(currentPlan, limit));
-	const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod>();
-	const period = selectedPeriod ?? subscription?.period ?? "year";
+	const limit = currentPlan === initialPlan ? route.params?.limit : undefined;
+	// The defaults are derived, because the account and its page can load after this screen opens.
+	const [chosenPlan, setChosenPlan] = useState<Plan>();
+	const selectedPlan = chosenPlan ?? getSuggestedPlan(currentPlan, limit, content);
+	const [chosenPeriod, setChosenPeriod] = useState<BillingPeriod>();
+	const period = chosenPeriod ?? subscription?.period ?? "year";
 	const savingPercent = calculateYearlySavingPercent(products.data ?? []);
 
 	function findOffer(plan: Plan): Offer | undefined {
@@ -75,7 +79,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<"Plans">): R
 				<DismissButton kind="close" />
 			</ScreenHeader>
 			<ScrollBody footer={footer} contentContainerStyle={styles.content}>
-				{limit && currentPlan === initialPlan && <LimitBanner limit={limit} />}
+				{limit && <LimitBanner limit={limit} />}
 				{subscription?.state === "grace" && (
 					<Banner tone="warning" message={t("plans.gracePeriod")} />
 				)}
@@ -83,7 +87,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<"Plans">): R
 					label={t("plans.billingPeriod")}
 					options={BILLING_PERIODS.map((value) => ({ value, label: getPeriodLabel(value) }))}
 					value={period}
-					onChange={setSelectedPeriod}
+					onChange={setChosenPeriod}
 				/>
 				<View role="radiogroup" aria-label={t("plans.title")} style={styles.cards}>
 					{PLANS.map((plan) => (
@@ -95,7 +99,7 @@ export function PlansScreen({ navigation, route }: StackScreenProps<"Plans">): R
 							isPriceLoading={products.isPending && plan !== "free"}
 							isCurrent={plan === currentPlan}
 							isSelected={plan === selectedPlan}
-							onSelect={() => setSelectedPlan(plan)}
+							onSelect={() => setChosenPlan(plan)}
 						/>
 					))}
 				</View>

@@ -73,7 +73,7 @@ describe("account", () => {
 
 	it("names the cause of a failed export", async () => {
 		const { callFunction, showToast } = await renderSettings();
-		callFunction.mockRejectedValue(createFirebaseError("functions/unavailable"));
+		callFunction.mockRejectedValue(createFirebaseError("functions/internal"));
 		await pressButton(/^Export my data/);
 		expect(showToast).toHaveBeenCalledWith(expect.stringMatching(/^Couldn't reach Wijha/));
 	});
@@ -157,7 +157,7 @@ describe("Delete account", () => {
 
 	it("stays signed in and names the cause when the request fails", async () => {
 		const { callFunction } = await renderSettings();
-		callFunction.mockRejectedValue(createFirebaseError("functions/unavailable"));
+		callFunction.mockRejectedValue(createFirebaseError("functions/internal"));
 		await confirmDeletion();
 		expect(screen.getByText(/^Couldn't reach Wijha/)).toBeOnTheScreen();
 		expect(getSessionStatus()).toBe("signedIn");
