@@ -4,7 +4,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Why a request to Firebase failed. The `common` locale namespace has a message for each under `requestErrors`. */
 export type RequestErrorReason =
-	"unreachable" | "timeout" | "rateLimited" | "signedOut" | "unknown";
+	"unreachable" | "unavailable" | "timeout" | "rateLimited" | "signedOut" | "unknown";
 
 const REASONS_BY_FIREBASE_CODE: Record<string, RequestErrorReason> = {
 	"auth/network-request-failed": "unreachable",
@@ -12,7 +12,7 @@ const REASONS_BY_FIREBASE_CODE: Record<string, RequestErrorReason> = {
 	"auth/user-token-expired": "signedOut",
 	// The Functions SDK reports a failed connection as "internal".
 	"functions/internal": "unreachable",
-	"functions/unavailable": "unreachable",
+	"functions/unavailable": "unavailable",
 	"functions/deadline-exceeded": "timeout",
 	"functions/resource-exhausted": "rateLimited",
 	"functions/unauthenticated": "signedOut",

@@ -1,5 +1,7 @@
 import type { CallableRequest } from "@wijha/domain";
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { HttpsError } from "firebase-functions/https";
+import * as logger from "firebase-functions/logger";
 import type { Dependencies } from "../dependencies";
 import type { PublicRequest } from "../lib/callables";
 import { consumeRateLimit, type RateLimit } from "../lib/rateLimit";
@@ -38,8 +40,14 @@ export async function sendSignInCode(
 
 	const [authUser] = (await dependencies.auth.getUsers([{ email }])).users;
 	const code = await issueSignInCode(dependencies, email, authUser?.uid ?? null);
-	await dependencies.sendMail(
-		authUser ? buildCodeMessage(email, language, code) : buildNoAccountMessage(email, language),
-	);
+	try {
+		await dependencies.sendMail(
+			authUser ? buildCodeMessage(email, language, code) : buildNoAccountMessage(email, language),
+		);
+	} catch (error) {
+		logger.error("sendMail failed for a sign-in code", error);
+		// The app reports an uncaught error, which arrives as "internal", as a fault of the user's connection.
+		throw new HttpsError("unavailable", "The SMTP server did not accept the message");
+	}
 	return null;
 }

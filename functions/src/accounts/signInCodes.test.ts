@@ -4,6 +4,8 @@ import { addSeconds } from "date-fns/addSeconds";
 import { decodeJwt } from "jose";
 import { createTestServer } from "../test/testServer";
 
+jest.mock("firebase-functions/logger");
+
 const EMAIL = "owner@example.com";
 const UNKNOWN_EMAIL = "nobody@example.com";
 // Codes are digits, so this is never the right one.
@@ -79,6 +81,13 @@ describe("sendSignInCode", () => {
 		await expect(requestCode(`${EMAIL}\r\nBcc: ${UNKNOWN_EMAIL}`)).rejects.toMatchObject({
 			code: "invalid-argument",
 		});
+	});
+
+	it.each([EMAIL, UNKNOWN_EMAIL])("reports a failed send to %s as unavailable", async (email) => {
+		const { requestCode, sendMail } = await createCodeServer();
+		sendMail.mockRejectedValue(new Error("ECONNREFUSED"));
+
+		await expect(requestCode(email)).rejects.toMatchObject({ code: "unavailable" });
 	});
 
 	it.each([EMAIL, UNKNOWN_EMAIL])("refuses a fourth send to %s within 5 minutes", async (email) => {
