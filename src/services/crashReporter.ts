@@ -3,6 +3,9 @@ import { Platform } from "react-native";
 import { APP_VERSION } from "@/lib/appVersion";
 import type { CallFunction } from "./firebase/callFunction";
 
+/** React Native ends the process after a fatal error, so the report gets this long to be sent. */
+const FATAL_REPORT_DELAY_MS = 2000;
+
 export interface CrashReporter {
 	reportError(error: unknown): void;
 }
@@ -25,6 +28,6 @@ export function reportUncaughtErrors(crashReporter: CrashReporter): void {
 	const defaultHandler = ErrorUtils.getGlobalHandler();
 	ErrorUtils.setGlobalHandler((error, isFatal) => {
 		crashReporter.reportError(error);
-		defaultHandler(error, isFatal);
+		setTimeout(() => defaultHandler(error, isFatal), isFatal ? FATAL_REPORT_DELAY_MS : 0);
 	});
 }
