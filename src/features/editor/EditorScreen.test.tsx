@@ -9,6 +9,7 @@ import {
 import { dispatchEdits } from "@/stores/pageStore";
 import { mockPageController } from "@/test/pageController";
 import { getPageContent, renderScreen } from "@/test/renderScreen";
+import { pressButton, pressControl, selectOption } from "@/test/userActions";
 import { BlockRow } from "./blocks/BlockRow";
 import { EditorScreen } from "./EditorScreen";
 
@@ -20,10 +21,6 @@ const ENGLISH_LINK = createTestLink({ label: { en: "Jobs", ar: "" } });
 
 function renderEditor(blocks, options = {}) {
 	return renderScreen(EditorScreen, { content: createTestContent({ blocks }), ...options });
-}
-
-function pressButton(name: string | RegExp) {
-	return fireEvent.press(screen.getByRole("button", { name }));
 }
 
 function createRejectedState(documentId: string) {
@@ -98,7 +95,7 @@ describe("EditorScreen", () => {
 
 	it("switches the Save contact button on", async () => {
 		await renderEditor([]);
-		await fireEvent.press(screen.getByRole("switch", { name: "Save contact button" }));
+		await pressControl("switch", "Save contact button");
 		expect(getPageContent().page.showContactCard).toBe(true);
 	});
 });
@@ -118,7 +115,7 @@ describe("a block's row", () => {
 
 	it("says when the editing language is missing", async () => {
 		await renderEditor([ENGLISH_LINK]);
-		await fireEvent.press(screen.getByRole("radio", { name: "العربية" }));
+		await selectOption("العربية");
 		expect(screen.getByRole("button", { name: /^Jobs.*Add the Arabic text/ })).toBeOnTheScreen();
 	});
 
@@ -139,7 +136,7 @@ describe("a block's row", () => {
 
 	it("hides its block", async () => {
 		await renderEditor(createTestLinks(1));
-		await fireEvent.press(screen.getByRole("switch", { name: "Show Link 1" }));
+		await pressControl("switch", "Show Link 1");
 		expect(getPageContent().blocks[0].hidden).toBe(true);
 	});
 
@@ -148,7 +145,7 @@ describe("a block's row", () => {
 			{ ...ENGLISH_LINK, id: "jobs", position: 0, hidden: true },
 			...createTestLinks(5),
 		]);
-		await fireEvent.press(screen.getByRole("switch", { name: "Show Jobs" }));
+		await pressControl("switch", "Show Jobs");
 		expect(getCurrentRoute().name).toBe("Plans");
 	});
 

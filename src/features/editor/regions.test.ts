@@ -10,8 +10,8 @@ describe("listCountryOptions", () => {
 describe("getTimeZoneName", () => {
 	it.each([
 		["Asia/Riyadh", "en", "Riyadh"],
-		["Asia/Riyadh", "ar", "السعودية"],
-		["Asia/Kuwait", "ar", "الكويت"],
+		["Asia/Riyadh", "ar", "الرياض"],
+		["Asia/Tokyo", "ar", "اليابان"],
 		["America/New_York", "ar", "New York"],
 		["UTC", "ar", "UTC"],
 	])("names %s in %s", (timeZone, language, expectedName) => {
@@ -25,6 +25,19 @@ describe("listTimeZoneOptions", () => {
 			expect.objectContaining({ value: "Asia/Muscat", label: "Oman · Muscat" }),
 		);
 	});
+
+	it.each([
+		["UTC", "Asia/Kolkata"],
+		["Asia/Calcutta", "Asia/Calcutta"],
+	])(
+		"with %s selected, lists India's renamed zone only as %s",
+		(selectedTimeZone, expectedTimeZone) => {
+			const options = listTimeZoneOptions(selectedTimeZone, "en").filter(({ label }) =>
+				label.startsWith("India"),
+			);
+			expect(options).toMatchObject([{ value: expectedTimeZone }]);
+		},
+	);
 
 	it("includes a selected zone that has no city", () => {
 		expect(listTimeZoneOptions("UTC", "en")[0].value).toBe("UTC");

@@ -1,11 +1,12 @@
 import type { CountryCode, Language } from "@wijha/domain";
 import { getAllTimezones, getCountryForTimezone } from "countries-and-timezones";
-import { compact, uniq, uniqBy } from "es-toolkit";
+import { compact, sortBy, uniq, uniqBy } from "es-toolkit";
 import arabicCountries from "i18n-iso-countries/langs/ar.json";
 import englishCountries from "i18n-iso-countries/langs/en.json";
 import { getCountries, getCountryCallingCode } from "libphonenumber-js";
 import type { PickerOption } from "@/components/ui/sheets/PickerSheet";
 import { isolateLtr } from "@/lib/bidi";
+import { ARABIC_CITY_NAMES } from "./arabicCityNames";
 
 /** A country with several names lists its official one first. */
 const COUNTRY_NAMES: Record<Language, Record<string, string | string[]>> = {
@@ -20,12 +21,13 @@ export function getCountryName(countryCode: string, language: Language): string 
 	return [COUNTRY_NAMES[language][countryCode]].flat()[0] ?? countryCode;
 }
 
-/** City names exist only in English, so in Arabic a country's only time zone takes the country's name. */
+/** In Arabic, a zone without a city name takes the name of its country, when that has no other zone. */
 export function getTimeZoneName(timeZone: string, language: Language): string {
-	const country = language === "ar" ? getCountryForTimezone(timeZone) : null;
-	return country?.timezones.length === 1
-		? getCountryName(country.id, language)
-		: getTimeZoneCity(timeZone);
+	if (language === "en") return getTimeZoneCity(timeZone);
+	const country = getCountryForTimezone(timeZone);
+	const countryName =
+		country?.timezones.length === 1 ? getCountryName(country.id, language) : undefined;
+	return ARABIC_CITY_NAMES[timeZone] ?? countryName ?? getTimeZoneCity(timeZone);
 }
 
 /** Returns "Buenos Aires" for "America/Argentina/Buenos_Aires". */
@@ -53,16 +55,25 @@ export function listTimeZoneOptions(
 	language: Language,
 ): PickerOption<string>[] {
 	// The time zone database marks Asia/Kuwait, Asia/Muscat and many other capitals as deprecated aliases.
-	const options = Object.values(getAllTimezones({ deprecated: true }))
-		.filter(({ name }) => CITY_TIME_ZONE_PATTERN.test(name) || name === selectedTimeZone)
-		.map(({ name, countries: [countryCode], utcOffsetStr }) => ({
-			value: name,
-			label: uniq(
-				compact([countryCode && getCountryName(countryCode, language), getTimeZoneCity(name)]),
-			).join(" · "),
-			detail: isolateLtr(utcOffsetStr),
-		}));
-	return uniqBy(sortOptions<string>(options, selectedTimeZone, language), ({ label }) => label);
+	const timeZones = Object.values(getAllTimezones({ deprecated: true })).filter(
+		({ name }) => CITY_TIME_ZONE_PATTERN.test(name) || name === selectedTimeZone,
+	);
+	// A country lists each zone once: under its selected name, or else its current one.
+	const distinctTimeZones = uniqBy(
+		sortBy(timeZones, [({ name }) => name !== selectedTimeZone, ({ aliasOf }) => aliasOf !== null]),
+		({ name, aliasOf, countries }) => `${countries[0]} ${aliasOf ?? name}`,
+	);
+	const options = distinctTimeZones.map(({ name, countries: [countryCode], utcOffsetStr }) => ({
+		value: name,
+		label: uniq(
+			compact([
+				countryCode && getCountryName(countryCode, language),
+				getTimeZoneName(name, language),
+			]),
+		).join(" · "),
+		detail: isolateLtr(utcOffsetStr),
+	}));
+	return sortOptions<string>(options, selectedTimeZone, language);
 }
 
 /** Sorts by label, with the option of selectedValue first. */

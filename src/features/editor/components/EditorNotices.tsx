@@ -5,11 +5,11 @@ import {
 	getTextDirection,
 	type PageContent,
 } from "@wijha/domain";
-import Lock from "lucide-react-native/icons/lock";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { PlanLimitBanner } from "@/components/page/PlanLimitBanner";
 import { Banner } from "@/components/ui/Banner";
 import { PAGE_DOCUMENT_ID, usePageStore } from "@/stores/pageStore";
 import { useSettingsStore } from "@/stores/settingsStore";
@@ -49,15 +49,9 @@ export function EditorNotices({
 				/>
 			)}
 			{hiddenBlockCount > 0 && (
-				<Banner
-					tone="warning"
-					icon={Lock}
+				<PlanLimitBanner
 					message={t("editor.overPlan.message", { count: hiddenBlockCount })}
-					action={{
-						label: t("editor.overPlan.action"),
-						onPress: () =>
-							navigation.navigate("Plans", { limit: hiddenLinkCount > 0 ? "links" : "sections" }),
-					}}
+					limit={hiddenLinkCount > 0 ? "links" : "sections"}
 				/>
 			)}
 			{missingTextCount > 0 && (

@@ -4,6 +4,7 @@ import { createTestContent, createTestLink, createTestSection } from "@wijha/dom
 import { Platform } from "react-native";
 import { pickImage } from "@/services/images/pickImage";
 import { getPageContent, renderScreen } from "@/test/renderScreen";
+import { fillField, pressButton, pressControl, selectOption } from "@/test/userActions";
 import { EditorScreen } from "../EditorScreen";
 import { DEFAULT_OPENING_HOURS } from "../hours/shifts";
 
@@ -11,18 +12,6 @@ jest.mock("@/services/images/pickImage");
 jest.mock("expo-clipboard", () => ({
 	getStringAsync: async () => "https://youtube.com/@dallah?si=a",
 }));
-
-function pressButton(name: string | RegExp) {
-	return fireEvent.press(screen.getByRole("button", { name }));
-}
-
-function selectOption(name: string | RegExp) {
-	return fireEvent.press(screen.getByRole("radio", { name }));
-}
-
-function typeText(label: string, text: string) {
-	return fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 async function openSheet(buttonNames, content = {}, options = {}) {
 	const result = await renderScreen(EditorScreen, {
@@ -48,10 +37,10 @@ describe("the sheet of a new link", () => {
 
 	it("adds a featured WhatsApp link with its message", async () => {
 		await selectOption("WhatsApp");
-		await typeText("WhatsApp number", "٠٥١٢٣٤٥٦٧٨");
+		await fillField("WhatsApp number", "٠٥١٢٣٤٥٦٧٨");
 		await selectOption("Featured");
 		await pressButton(/^Ready-made message/);
-		await typeText("Message in Arabic", "مرحباً ");
+		await fillField("Message in Arabic", "مرحباً ");
 		await pressButton("Add link");
 		expect(getPageContent().blocks).toMatchObject([
 			{ target: "+966512345678", displayStyle: "featured", whatsappMessage: { ar: "مرحباً" } },
@@ -60,9 +49,9 @@ describe("the sheet of a new link", () => {
 
 	it("reads a number in the picked country", async () => {
 		await selectOption("WhatsApp");
-		await typeText("WhatsApp number", "50012345");
+		await fillField("WhatsApp number", "50012345");
 		await pressButton("Country code SA +966");
-		await typeText("Search", "kuw");
+		await fillField("Search", "kuw");
 		await selectOption(/^Kuwait/);
 		expect(screen.getByText(/wa\.me\/96550012345/)).toBeOnTheScreen();
 	});
@@ -73,13 +62,13 @@ describe("the sheet of a new link", () => {
 	});
 
 	it("names the cause of an invalid address", async () => {
-		await typeText("Web address", "javascript:alert(1)");
+		await fillField("Web address", "javascript:alert(1)");
 		await pressButton("Add link");
 		expect(screen.getByRole("alert")).toHaveTextContent("Only http and https links work here.");
 	});
 
 	it("asks before discarding typed text", async () => {
-		await typeText("Label in English", "Menu");
+		await fillField("Label in English", "Menu");
 		await pressButton("Close");
 		expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
 	});
@@ -89,7 +78,7 @@ describe("the sheet of an existing link", () => {
 	beforeEach(() => openSheet([/^Link 1/], { blocks: [createTestLink()] }));
 
 	it("saves as the user types", async () => {
-		await typeText("Label in English", "Catering");
+		await fillField("Label in English", "Catering");
 		expect(getPageContent().blocks[0].label.en).toBe("Catering");
 	});
 
@@ -117,7 +106,7 @@ describe("the sheet of an existing link", () => {
 describe("the section sheet", () => {
 	it("adds a section with one heading", async () => {
 		await openSheet(["Add", /^Section/]);
-		await typeText("Heading in Arabic", "اعمل معنا");
+		await fillField("Heading in Arabic", "اعمل معنا");
 		await pressButton("Add section");
 		expect(getPageContent().blocks).toMatchObject([
 			{ type: "section", label: { ar: "اعمل معنا" } },
@@ -131,8 +120,8 @@ describe("the section sheet", () => {
 
 	it("keeps the original heading when both slots are erased", async () => {
 		await openSheet([/^Jobs/], { blocks: [createTestSection({ label: { en: "Jobs", ar: "" } })] });
-		await typeText("Heading in English", "J");
-		await typeText("Heading in English", "");
+		await fillField("Heading in English", "J");
+		await fillField("Heading in English", "");
 		expect(getPageContent().blocks[0].label.en).toBe("Jobs");
 	});
 });
@@ -140,14 +129,14 @@ describe("the section sheet", () => {
 describe("the profile sheet", () => {
 	it("saves as the user types", async () => {
 		await openSheet(["Edit profile"]);
-		await typeText("Name in English", "Dallah ");
-		await typeText("Name in Arabic", "دلّة");
+		await fillField("Name in English", "Dallah ");
+		await fillField("Name in Arabic", "دلّة");
 		expect(getPageContent().page.displayName).toEqual({ en: "Dallah", ar: "دلّة" });
 	});
 
 	it("asks before discarding a bio that is too long to save", async () => {
 		await openSheet(["Edit profile"]);
-		await typeText("Bio in English", "a".repeat(301));
+		await fillField("Bio in English", "a".repeat(301));
 		await pressButton("Close");
 		expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
 	});
@@ -163,7 +152,7 @@ describe("the profile sheet", () => {
 		[/^Time zone/, { timeZone: "Africa/Cairo" }],
 	])("changes %s", async (rowName, expectedFields) => {
 		await openSheet(["Edit profile", rowName]);
-		await typeText("Search", "egypt");
+		await fillField("Search", "egypt");
 		await selectOption(/^Egypt/);
 		expect(getPageContent().page).toMatchObject(expectedFields);
 	});
@@ -172,7 +161,7 @@ describe("the profile sheet", () => {
 		const callFunction = jest.fn().mockResolvedValue({ ok: true, value: "finjan" });
 		const pageState = { publication: { handle: "dallah", status: "published" } };
 		await openSheet(["Edit profile", /^Handle/], {}, { pageState, services: { callFunction } });
-		await typeText("Handle", "Finjan");
+		await fillField("Handle", "Finjan");
 		await pressButton("Change handle");
 		expect(callFunction).toHaveBeenCalledWith("claimHandle", { handle: "finjan" });
 	});
@@ -215,7 +204,7 @@ describe("the opening hours sheet", () => {
 
 	it("closes a day", async () => {
 		await openSheet([/^Opening hours/], { page: { openingHours } });
-		await fireEvent.press(screen.getByRole("switch", { name: "Open on Friday" }));
+		await pressControl("switch", "Open on Friday");
 		expect(getPageContent().page.openingHours.friday).toEqual([]);
 	});
 

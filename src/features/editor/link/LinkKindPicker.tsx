@@ -43,27 +43,27 @@ export function LinkKindPicker({ value, onChange }: LinkKindPickerProps): ReactN
 					onPress={() => handleSelect(kind)}
 					style={optionStyle}
 				>
-					<KindTile label={LINK_KIND_NAMES[kind][appLanguage]} isChecked={kind === value}>
+					<LabelledIcon label={LINK_KIND_NAMES[kind][appLanguage]} isChecked={kind === value}>
 						<BlockIcon
 							name={kind}
 							size={22}
 							color={kind === value ? colors.textOnAccent : undefined}
 						/>
-					</KindTile>
+					</LabelledIcon>
 				</Touchable>
 			))}
 			{!isExpanded && (
 				<Touchable onPress={() => setIsExpanded(true)} style={optionStyle}>
-					<KindTile label={t("editor.link.moreKinds")} isChecked={false}>
+					<LabelledIcon label={t("editor.link.moreKinds")} isChecked={false}>
 						<Icon icon={Ellipsis} size={22} />
-					</KindTile>
+					</LabelledIcon>
 				</Touchable>
 			)}
 		</View>
 	);
 }
 
-function KindTile({
+function LabelledIcon({
 	label,
 	isChecked,
 	children,

@@ -1,6 +1,7 @@
 import { useForm, useSelector } from "@tanstack/react-form";
 import {
 	createPageFieldsEdit,
+	hasLocalizedText,
 	LANGUAGES,
 	type LocalizedText,
 	MAX_LENGTHS,
@@ -81,6 +82,7 @@ export function ProfileSheet({ onClose }: { onClose(): void }): ReactNode {
 					value={displayName}
 					onChange={(text) => changeText("displayName", text)}
 					maxLength={MAX_LENGTHS.displayName}
+					autoFocus={!hasLocalizedText(displayName)}
 				/>
 				<LocalizedTextFields
 					label={t("profile.bio")}
