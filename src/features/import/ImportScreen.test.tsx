@@ -1,17 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createTestContent, createTestLinks, createTestMenu } from "@wijha/domain/test";
 import { getStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
 import { getPageContent, renderScreen, type ScreenOptions } from "@/test/renderScreen";
+import { fillField, pressButton, selectOption } from "@/test/userActions";
 import { ImportScreen } from "./ImportScreen";
 import type { ImportKind } from "./importPreview";
 
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-
-function pressButton(name: string) {
-	return fireEvent.press(screen.getByRole("button", { name }));
-}
 
 async function pasteText(kind: ImportKind, text: string, options: ScreenOptions = {}) {
 	jest.mocked(getStringAsync).mockResolvedValue(text);
@@ -77,6 +74,27 @@ describe("the review step", () => {
 		expect(screen.getByText(/^Write the price as a number/)).toBeOnTheScreen();
 	});
 
+	it("reads a corrected row again", async () => {
+		await pasteText("menu", "Tea 5\nMocha 12/15");
+		await pressButton(/^Row 2/);
+		await fillField("Text", "Mocha 12");
+		await pressButton("Save");
+		expect(screen.getByLabelText("New: 2")).toBeOnTheScreen();
+	});
+
+	it("removes a row that is left out from the pasted text", async () => {
+		await pasteText("menu", "Tea 5\nMocha 12/15\nCake 9");
+		await pressButton(/^Row 2/);
+		await pressButton("Leave it out");
+		await pressButton("Back");
+		expect(screen.getByLabelText("Or paste your menu")).toHaveProp("value", "Tea 5\nCake 9");
+	});
+
+	it("does not offer Plans to a guest before Confirm", async () => {
+		await pasteText("menu", "Tea 5\n".repeat(12), { session: "guest" });
+		expect(screen.queryByRole("button", { name: "See plans" })).toBeNull();
+	});
+
 	it("shows the previous price of an updated item", async () => {
 		await pasteText("menu", "Item 1: 14", { content: createTestContent(createTestMenu(1)) });
 		expect(screen.getByLabelText("Was SAR 12.00")).toBeOnTheScreen();
@@ -90,7 +108,7 @@ describe("the review step", () => {
 	it("reads the prices again in a picked currency", async () => {
 		await pasteText("menu", "Tea 5 dirhams");
 		await pressButton("Prices in SAR");
-		await fireEvent.press(screen.getByRole("radio", { name: /AED/ }));
+		await selectOption(/AED/);
 		expect(screen.getByText("AED 5.00")).toBeOnTheScreen();
 	});
 

@@ -1,10 +1,8 @@
 import { type NavigationAction, usePreventRemove } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { PageLoadBoundary } from "@/components/page/PageLoadBoundary";
 import { SyncStatusBadge } from "@/components/page/SyncStatusBadge";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { SkeletonBlock } from "@/components/ui/Skeleton";
 import { DiscardChangesSheet } from "@/components/ui/sheets/DiscardChangesSheet";
 import type { StackScreenProps } from "@/lib/routes";
 import { ImportDone } from "./components/ImportDone";
@@ -28,11 +26,9 @@ export function ImportScreen({ route, navigation }: StackScreenProps<"Import">):
 			<ScreenHeader dismissButton={step.name === "review" ? "back" : "close"}>
 				{step.name === "done" && <SyncStatusBadge />}
 			</ScreenHeader>
-			<PageLoadBoundary skeleton={<SkeletonBlock height={320} />}>
-				{step.name === "input" && <ImportInput kind={kind} step={step} />}
-				{step.name === "review" && <ImportReview kind={kind} step={step} />}
-				{step.name === "done" && <ImportDone kind={kind} step={step} />}
-			</PageLoadBoundary>
+			{step.name === "input" && <ImportInput kind={kind} step={step} />}
+			{step.name === "review" && <ImportReview kind={kind} step={step} />}
+			{step.name === "done" && <ImportDone kind={kind} step={step} />}
 			{preventedAction && (
 				<DiscardChangesSheet
 					onDiscard={() => navigation.dispatch(preventedAction)}

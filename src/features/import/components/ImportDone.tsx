@@ -7,21 +7,15 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { EmptyState, IconIllustration } from "@/components/ui/EmptyState";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { formatNumber } from "@/lib/formatNumber";
 import type { DoneStep } from "../hooks/useImportFlow";
+import { useOverPlanMessage } from "../hooks/useOverPlanMessage";
 import type { ImportKind } from "../importPreview";
 
 export function ImportDone({ kind, step }: { kind: ImportKind; step: DoneStep }): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const { addedCount, updatedCount, totalCount, hiddenByPlanCount } = step.preview;
-	const message =
-		hiddenByPlanCount > 0
-			? t(`import.${kind}.overPlan`, {
-					shown: formatNumber(totalCount - hiddenByPlanCount),
-					total: formatNumber(totalCount),
-				})
-			: t("import.done.message");
+	const { addedCount, updatedCount } = step.preview;
+	const message = useOverPlanMessage(kind, step.preview) ?? t("import.done.message");
 	return (
 		<ScrollBody footer={<Button label={t("common.done")} onPress={() => navigation.goBack()} />}>
 			<EmptyState

@@ -11,6 +11,7 @@ import type { ImportKind, ImportRowError, PreviewRow } from "../importPreview";
 import { CategoryHeading, ItemCard, LinkCard } from "./PreviewCards";
 import { ReviewSummary } from "./ReviewSummary";
 import { RowErrorCard } from "./RowErrorCard";
+import { RowSheet } from "./RowSheet";
 
 type ReviewRow = PreviewRow | { type: "error"; rowError: ImportRowError };
 
@@ -19,6 +20,7 @@ export function ImportReview({ kind, step }: { kind: ImportKind; step: ReviewSte
 	const { preview, currency } = step;
 	const bottomInset = useBottomInset();
 	const [isPickingCurrency, setIsPickingCurrency] = useState(false);
+	const [editedRow, setEditedRow] = useState<{ rowError: ImportRowError; text: string }>();
 	const rows: ReviewRow[] = [
 		...preview.rowErrors.map((rowError): ReviewRow => ({ type: "error", rowError })),
 		...preview.rows,
@@ -26,8 +28,17 @@ export function ImportReview({ kind, step }: { kind: ImportKind; step: ReviewSte
 
 	function renderRow({ item: row }: { item: ReviewRow }): ReactElement {
 		switch (row.type) {
-			case "error":
-				return <RowErrorCard rowError={row.rowError} currency={currency} />;
+			case "error": {
+				const { rowError } = row;
+				const text = step.findRowText(rowError.rowNumber);
+				return (
+					<RowErrorCard
+						rowError={rowError}
+						currency={currency}
+						onEdit={text ? () => setEditedRow({ rowError, text }) : undefined}
+					/>
+				);
+			}
 			case "category":
 				return <CategoryHeading category={row.category} />;
 			case "item":
@@ -61,6 +72,15 @@ export function ImportReview({ kind, step }: { kind: ImportKind; step: ReviewSte
 					onPress={step.confirmImport}
 				/>
 			</View>
+			{editedRow && (
+				<RowSheet
+					rowError={editedRow.rowError}
+					initialText={editedRow.text}
+					currency={currency}
+					onSave={(text) => step.replaceRow(editedRow.rowError.rowNumber, text)}
+					onClose={() => setEditedRow(undefined)}
+				/>
+			)}
 			{isPickingCurrency && (
 				<CurrencyPickerSheet
 					value={currency}

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { MAX_DOCUMENT_COUNTS } from "@wijha/domain";
 import Check from "lucide-react-native/icons/check";
 import Coins from "lucide-react-native/icons/coins";
@@ -6,6 +5,7 @@ import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { PlanLimitBanner } from "@/components/page/PlanLimitBanner";
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
@@ -13,7 +13,9 @@ import { ScreenTitle } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { isolateText } from "@/lib/bidi";
 import { formatNumber } from "@/lib/formatNumber";
+import { useIsGuest } from "@/stores/accountStore";
 import type { ColorName } from "@/theme";
+import { useOverPlanMessage } from "../hooks/useOverPlanMessage";
 import type { ImportKind, ImportPreview } from "../importPreview";
 
 const MAX_COLUMN_LIST_LENGTH = 200;
@@ -95,8 +97,9 @@ function Count({
 
 function OutcomeBanner({ kind, preview }: { kind: ImportKind; preview: ImportPreview }): ReactNode {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
-	const { edits, exceededMaximum, exceededLimit, totalCount, hiddenByPlanCount } = preview;
+	const isGuest = useIsGuest();
+	const { edits, exceededMaximum, exceededLimit } = preview;
+	const overPlanMessage = useOverPlanMessage(kind, preview);
 
 	if (exceededMaximum) {
 		const maximum = formatNumber(MAX_DOCUMENT_COUNTS[exceededMaximum]);
@@ -108,22 +111,10 @@ function OutcomeBanner({ kind, preview }: { kind: ImportKind; preview: ImportPre
 		);
 	}
 	if (edits.length === 0) return <Banner tone="neutral" message={t("import.review.noChanges")} />;
-	if (hiddenByPlanCount === 0)
-		return <Banner icon={Check} message={t("import.review.withinPlan")} />;
-	return (
-		<Banner
-			tone="warning"
-			icon={Lock}
-			message={t(`import.${kind}.overPlan`, {
-				shown: formatNumber(totalCount - hiddenByPlanCount),
-				total: formatNumber(totalCount),
-			})}
-			action={{
-				label: t("menu.notices.seePlans"),
-				onPress: () => navigation.navigate("Plans", { limit: exceededLimit }),
-			}}
-		/>
-	);
+	if (!overPlanMessage) return <Banner icon={Check} message={t("import.review.withinPlan")} />;
+	// Plans leads a guest to sign up, which closes this screen and would lose the unconfirmed import.
+	if (isGuest) return <Banner tone="warning" icon={Lock} message={overPlanMessage} />;
+	return <PlanLimitBanner message={overPlanMessage} limit={exceededLimit} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,40 +1,51 @@
-import { MAX_LENGTHS, MAX_PRICE_OPTIONS } from "@wijha/domain";
+import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { isolateText } from "@/lib/bidi";
 import { createThemedStyles, RADII } from "@/theme";
+import { useRowErrorMessage } from "../hooks/useRowErrorMessage";
 import type { ImportRowError } from "../importPreview";
 
 const MAX_EXCERPT_LENGTH = 80;
 
-export function RowErrorCard({
-	rowError: { rowNumber, error, text },
-	currency,
-}: {
+interface RowErrorCardProps {
 	rowError: ImportRowError;
 	currency: string;
-}): ReactNode {
+	/** Undefined when the row cannot be edited. */
+	onEdit: (() => void) | undefined;
+}
+
+export function RowErrorCard({ rowError, currency, onEdit }: RowErrorCardProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	return (
-		<View accessible style={styles.card}>
+	const errorMessage = useRowErrorMessage(rowError, currency);
+	const content = (
+		<>
 			<View style={styles.source}>
 				<Text variant="label" color="error">
-					{t("import.review.row", { rowNumber })}
+					{t("import.review.row", { rowNumber: rowError.rowNumber })}
 				</Text>
 				<Text variant="bodyMedium" numberOfLines={1} style={styles.excerpt}>
-					{isolateText(text.slice(0, MAX_EXCERPT_LENGTH))}
+					{isolateText(rowError.text.slice(0, MAX_EXCERPT_LENGTH))}
 				</Text>
+				{onEdit && <Icon icon={Pencil} size={16} color="error" />}
 			</View>
 			<Text variant="caption" color="error">
-				{t(`import.rowErrors.${error}`, {
-					...MAX_LENGTHS,
-					maxOptionCount: MAX_PRICE_OPTIONS,
-					currency,
-				})}
+				{errorMessage}
 			</Text>
+		</>
+	);
+	return onEdit ? (
+		<Touchable onPress={onEdit} style={styles.card}>
+			{content}
+		</Touchable>
+	) : (
+		<View accessible style={styles.card}>
+			{content}
 		</View>
 	);
 }
@@ -49,5 +60,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		backgroundColor: colors.errorBackground,
 	},
 	source: { flexDirection: "row", alignItems: "center", gap: 10 },
-	excerpt: { flexShrink: 1 },
+	excerpt: { flex: 1 },
 }));

@@ -4,7 +4,9 @@ import {
 	getMenuCurrency,
 	type PageEdit,
 	type Result,
+	splitImportRows,
 } from "@wijha/domain";
+import { compact } from "es-toolkit";
 import { getStringAsync } from "expo-clipboard";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,7 +23,8 @@ import {
 } from "../importPreview";
 import { type InputError, pickImportFile } from "../pickImportFile";
 
-const MAX_PASTED_FIELD_LENGTH = 50_000;
+/** Megabytes of text would freeze a text field. */
+const MAX_FIELD_LENGTH = 50_000;
 
 export interface InputStep {
 	name: "input";
@@ -39,6 +42,10 @@ export interface ReviewStep {
 	preview: ImportPreview;
 	currency: string;
 	setCurrency(currency: string): void;
+	/** Returns the source text of a row, or undefined when it cannot be edited. */
+	findRowText(rowNumber: number): string | undefined;
+	/** An empty rowText removes the row. */
+	replaceRow(rowNumber: number, rowText: string): void;
 	returnToInput(): void;
 	confirmImport(): void;
 }
@@ -74,8 +81,7 @@ export function useImportFlow(kind: ImportKind): InputStep | ReviewStep | DoneSt
 	async function pasteText(): Promise<void> {
 		const clipboardText = await getStringAsync().catch(() => "");
 		if (clipboardText.trim() === "") return setSubmission({ ok: false, error: "emptyClipboard" });
-		// Megabytes of text would freeze the field.
-		if (clipboardText.length <= MAX_PASTED_FIELD_LENGTH) setText(clipboardText);
+		if (clipboardText.length <= MAX_FIELD_LENGTH) setText(clipboardText);
 		submitText(clipboardText);
 	}
 
@@ -100,13 +106,25 @@ export function useImportFlow(kind: ImportKind): InputStep | ReviewStep | DoneSt
 		};
 	}
 	if (submission?.ok && preview?.ok) {
+		const source = submission.value;
+		const sourceRows = splitImportRows(source.text) ?? [];
 		const { edits } = preview.value;
 		return {
 			name: "review",
 			preview: preview.value,
-			currency: submission.value.currency,
-			setCurrency: (currency) =>
-				setSubmission({ ok: true, value: { ...submission.value, currency } }),
+			currency: source.currency,
+			setCurrency: (currency) => setSubmission({ ok: true, value: { ...source, currency } }),
+			findRowText: (rowNumber) => {
+				const rowText = sourceRows[rowNumber - 1];
+				return rowText && rowText.length <= MAX_FIELD_LENGTH ? rowText : undefined;
+			},
+			replaceRow: (rowNumber, rowText) => {
+				const editedText = sourceRows
+					.flatMap((row, index) => (index === rowNumber - 1 ? compact([rowText]) : row))
+					.join("\n");
+				if (text === source.text) setText(editedText);
+				setSubmission({ ok: true, value: { ...source, text: editedText } });
+			},
 			returnToInput: () => setSubmission(undefined),
 			// Plan limits do not refuse an import: applyPlanLimits hides the rows beyond them.
 			confirmImport: () => {
