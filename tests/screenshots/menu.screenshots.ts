@@ -54,7 +54,7 @@ defineScreenshotFlow("menu editor", async ({ page, language, t, captureScreen })
 
 	await page.getByRole("button", { name: /^(Flat white|فلات وايت)/ }).click();
 	await captureScreen("menu-item");
-	await page.getByRole("button", { name: t("menu.item.delete") }).scrollIntoViewIfNeeded();
+	await page.getByRole("checkbox").last().scrollIntoViewIfNeeded();
 	await captureScreen("menu-item-details");
 	await pressSheetRow(page, t("menu.currency"));
 	await captureScreen("menu-currency");
@@ -83,9 +83,7 @@ defineScreenshotFlow("first menu", async ({ page, t, captureScreen }) => {
 	await pressButton(page, t("common.save"));
 	await captureScreen("menu-item-errors");
 	await pressButton(page, t("menu.option.addFirst"));
-	await page
-		.getByText(t("menu.option.title", { number: 1 }))
-		.evaluate((title) => title.scrollIntoView());
+	await page.getByText(t("menu.option.suggestions")).evaluate((title) => title.scrollIntoView());
 	await captureScreen("menu-item-options");
 	await pressButton(page, t("common.close"));
 	await pressButton(page, t("common.discard.confirm"));
@@ -98,6 +96,9 @@ defineScreenshotFlow("first menu", async ({ page, t, captureScreen }) => {
 	await page.getByRole("textbox").fill(MENU_MESSAGE);
 	await pressButton(page, t("import.review.title"));
 	await captureScreen("import-review");
+	await pressButton(page, new RegExp(`^${t("import.review.row", { rowNumber: 4 })}`));
+	await captureScreen("import-row");
+	await pressSheetRow(page, t("common.close"));
 	await page.context().setOffline(true);
 	await pressButton(page, t("import.review.confirm"));
 	await captureScreen("import-done");

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import type { MediaKind } from "@wijha/domain";
+import ImageOff from "lucide-react-native/icons/image-off";
 import ImagePlus from "lucide-react-native/icons/image-plus";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -74,7 +74,7 @@ export function ImageField({ kind, imageUrl, onChange, placeholder }: ImageField
 					style={styles.pickButton}
 				/>
 				{imageUrl !== null && (
-					<IconButton icon={Trash} label={t("images.remove")} onPress={() => onChange(null)} />
+					<IconButton icon={ImageOff} label={t("images.remove")} onPress={() => onChange(null)} />
 				)}
 			</View>
 			{result?.ok === false && (

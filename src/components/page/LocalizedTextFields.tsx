@@ -4,10 +4,12 @@ import {
 	type Language,
 	type LocalizedText,
 } from "@wijha/domain";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, type Ref, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { TextField, type TextFieldProps, type TextFieldRef } from "@/components/ui/TextField";
 import { useSettingsStore } from "@/stores/settingsStore";
+
+const NEXT_KEY_PROPS = { returnKeyType: "next", submitBehavior: "submit" } as const;
 
 interface LocalizedTextFieldsProps {
 	/** Names both fields: "Name" gives "Name in English" and "Name in Arabic". */
@@ -21,6 +23,10 @@ interface LocalizedTextFieldsProps {
 	/** Shown under the first field. */
 	error?: string;
 	autoFocus?: boolean;
+	/** Makes Return in the second field continue to a later field. */
+	onNext?(): void;
+	/** Receives the first field. */
+	ref?: Ref<TextFieldRef>;
 }
 
 /** The two fields of one LocalizedText. The editing language comes first. */
@@ -33,6 +39,8 @@ export function LocalizedTextFields({
 	placeholder,
 	error,
 	autoFocus,
+	onNext,
+	ref,
 }: LocalizedTextFieldsProps): ReactNode {
 	const { t } = useTranslation();
 	const editingLanguage = useSettingsStore((settings) => settings.editingLanguage);
@@ -48,23 +56,27 @@ export function LocalizedTextFields({
 			maxLength,
 			multiline,
 			autoComplete: "off",
+			returnKeyType: multiline ? "default" : "done",
 		};
+	}
+
+	function focusSecondField(): void {
+		secondFieldRef.current?.focus();
 	}
 
 	return (
 		<>
 			<TextField
 				{...getFieldProps(editingLanguage)}
+				ref={ref}
 				error={error}
 				autoFocus={autoFocus}
-				returnKeyType={multiline ? "default" : "next"}
-				submitBehavior={multiline ? "newline" : "submit"}
-				onSubmitEditing={multiline ? undefined : () => secondFieldRef.current?.focus()}
+				{...(!multiline && { ...NEXT_KEY_PROPS, onSubmitEditing: focusSecondField })}
 			/>
 			<TextField
 				{...getFieldProps(getOtherLanguage(editingLanguage))}
 				ref={secondFieldRef}
-				returnKeyType={multiline ? "default" : "done"}
+				{...(onNext && { ...NEXT_KEY_PROPS, onSubmitEditing: onNext })}
 			/>
 		</>
 	);

@@ -1,6 +1,11 @@
 import { EMPTY_LOCALIZED_TEXT } from "@wijha/domain";
 import { createTestItem } from "@wijha/domain/test";
-import { createItemFormValues, type ItemFormValues, parseItemForm } from "./itemForm";
+import {
+	createItemFormValues,
+	findFirstInvalidField,
+	type ItemFormValues,
+	parseItemForm,
+} from "./itemForm";
 
 const ITEM = createTestItem();
 const SMALL = { en: "Small", ar: "" };
@@ -57,5 +62,16 @@ describe("parseItemForm", () => {
 		],
 	])("refuses %s", (_description, changes, expectedErrors) => {
 		expect(parseChanges(changes)).toMatchObject({ item: undefined, errors: expectedErrors });
+	});
+});
+
+describe("findFirstInvalidField", () => {
+	it.each([
+		[{ name: EMPTY_LOCALIZED_TEXT, price: "x" }, "name"],
+		[{ price: "x", calories: "x" }, "price"],
+		[{ priceOptions: [{ key: 0, name: SMALL, price: "" }] }, "optionPrice:0"],
+		[{ calories: "x" }, "calories"],
+	])("for %j returns %s", (changes, expectedField) => {
+		expect(findFirstInvalidField(parseChanges(changes).errors)).toBe(expectedField);
 	});
 });

@@ -10,7 +10,7 @@ import {
 	parseCalories,
 	parsePrice,
 } from "@wijha/domain";
-import { pick } from "es-toolkit";
+import { pick, range } from "es-toolkit";
 
 export interface OptionValues {
 	/** Identifies the option's fields while others are added and removed. */
@@ -40,6 +40,9 @@ export interface ItemFormErrors extends PricedNameErrors {
 	priceOptions: PricedNameErrors[];
 	areCaloriesInvalid: boolean;
 }
+
+/** A text field of the form. The number is the index of a price option. */
+export type ItemField = "name" | "price" | "calories" | `${"optionName" | "optionPrice"}:${number}`;
 
 export function createItemFormValues(item: MenuItem): ItemFormValues {
 	return {
@@ -71,6 +74,18 @@ export function appendPriceOption({ price, priceOptions }: ItemFormValues): Opti
 		...options,
 		{ key: (options.at(-1)?.key ?? 0) + 1, name: EMPTY_LOCALIZED_TEXT, price: "" },
 	];
+}
+
+/** Returns an option for each of `names`. Prices that were already typed stay, in order. */
+export function namePriceOptions(
+	options: readonly OptionValues[],
+	names: readonly LocalizedText[],
+): OptionValues[] {
+	return range(Math.max(options.length, names.length)).map((index) => ({
+		key: index,
+		name: names[index] ?? EMPTY_LOCALIZED_TEXT,
+		price: options[index]?.price ?? "",
+	}));
 }
 
 /** Returns `item` with the form's values, or no item while one is invalid. TextField reports over-long text itself. */
@@ -111,6 +126,16 @@ export function parseItemForm(
 		photoUrl: resolvePhotoUrl(values, item),
 	});
 	return { item: parsedItem.data, errors };
+}
+
+export function findFirstInvalidField(errors: ItemFormErrors): ItemField | undefined {
+	if (errors.isNameMissing) return "name";
+	if (errors.priceError) return "price";
+	for (const [index, option] of errors.priceOptions.entries()) {
+		if (option.isNameMissing) return `optionName:${index}`;
+		if (option.priceError) return `optionPrice:${index}`;
+	}
+	return errors.areCaloriesInvalid ? "calories" : undefined;
 }
 
 export function resolvePhotoUrl({ newPhotoUrl }: ItemFormValues, item: MenuItem): string | null {

@@ -1,9 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { createBlockEdit, findMenuBlock } from "@wijha/domain";
 import EyeOff from "lucide-react-native/icons/eye-off";
-import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { PlanLimitBanner } from "@/components/page/PlanLimitBanner";
 import { useSubmitEdits } from "@/components/page/useSubmitEdits";
 import { Banner } from "@/components/ui/Banner";
 import { usePageStore } from "@/stores/pageStore";
@@ -12,7 +11,6 @@ import type { MenuRow } from "../menuRows";
 /** Says which part of the menu visitors cannot see. */
 export function MenuNotices({ rows }: { rows: readonly MenuRow[] }): ReactNode {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const { submitEdits } = useSubmitEdits();
 	const menuBlock = usePageStore(({ content }) => findMenuBlock(content));
 	const hiddenItemCount = rows.filter((row) => row.type === "item" && row.isHiddenByPlan).length;
@@ -34,14 +32,9 @@ export function MenuNotices({ rows }: { rows: readonly MenuRow[] }): ReactNode {
 				/>
 			)}
 			{hiddenItemCount > 0 && (
-				<Banner
-					tone="warning"
-					icon={Lock}
+				<PlanLimitBanner
 					message={t("menu.notices.overPlan", { count: hiddenItemCount })}
-					action={{
-						label: t("menu.notices.seePlans"),
-						onPress: () => navigation.navigate("Plans", { limit }),
-					}}
+					limit={limit}
 				/>
 			)}
 		</>

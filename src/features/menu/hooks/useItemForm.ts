@@ -1,12 +1,15 @@
 import { useForm, useSelector } from "@tanstack/react-form";
 import { findLocalImageFileName, type MenuItem } from "@wijha/domain";
 import { isEqual } from "es-toolkit";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextFieldRef } from "@/components/ui/TextField";
 import { playHaptic } from "@/lib/haptics";
 import { useServices } from "@/services/services";
 import {
 	createItemFormValues,
+	findFirstInvalidField,
+	type ItemField,
 	type ItemFormErrors,
 	type ItemFormValues,
 	parseItemForm,
@@ -25,6 +28,8 @@ export interface ItemForm {
 	setPhotoUrl(photoUrl: string | null): void;
 	/** Deletes the file of a photo that was picked and not saved. */
 	deleteUnsavedPhoto(): void;
+	getFieldRef(field: ItemField): (input: TextFieldRef) => void;
+	focusField(field: ItemField): void;
 	submitForm(intent: SaveIntent): void;
 }
 
@@ -36,19 +41,28 @@ export function useItemForm(
 	const { localImages, showToast } = useServices();
 	const [initialValues] = useState(() => createItemFormValues(item));
 	const onSubmitMeta: { intent: SaveIntent } = { intent: "close" };
+	const inputsRef = useRef(new Map<ItemField, TextFieldRef>());
+
+	function focusField(field: ItemField): void {
+		inputsRef.current.get(field)?.focus();
+	}
+
+	// Focusing a field scrolls it and its error into view.
+	function reportErrors(errors: ItemFormErrors): void {
+		playHaptic("error");
+		const invalidField = findFirstInvalidField(errors);
+		if (invalidField) focusField(invalidField);
+		else showToast(t("menu.item.checkFields"));
+	}
 
 	// The values are one field, because they are validated together: each price depends on the currency.
 	const form = useForm({
 		defaultValues: { item: initialValues },
 		onSubmitMeta,
 		onSubmit: ({ value, meta }) => {
-			const parsedItem = parseItemForm(value.item, item).item;
-			if (parsedItem) {
-				onSave(parsedItem, meta.intent);
-			} else {
-				playHaptic("error");
-				showToast(t("menu.item.checkFields"));
-			}
+			const parsedForm = parseItemForm(value.item, item);
+			if (parsedForm.item) onSave(parsedForm.item, meta.intent);
+			else reportErrors(parsedForm.errors);
 		},
 	});
 	const values = useSelector(form.store, (state) => state.values.item);
@@ -74,6 +88,10 @@ export function useItemForm(
 			setValues({ newPhotoUrl });
 		},
 		deleteUnsavedPhoto,
+		getFieldRef: (field) => (input) => {
+			inputsRef.current.set(field, input);
+		},
+		focusField,
 		submitForm: (intent) => void form.handleSubmit({ intent }),
 	};
 }

@@ -8,6 +8,7 @@ import { ImageField } from "@/components/page/ImageField";
 import { LocalizedTextFields } from "@/components/page/LocalizedTextFields";
 import { useSubmitEdits } from "@/components/page/useSubmitEdits";
 import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { ConfirmSheet } from "@/components/ui/sheets/ConfirmSheet";
 import { FormSheet } from "@/components/ui/sheets/FormSheet";
 import { PickerSheet } from "@/components/ui/sheets/PickerSheet";
@@ -43,8 +44,11 @@ export function ItemSheet({
 	const item = content.menuItems.find(({ id }) => id === initialItem.id) ?? initialItem;
 
 	function handleSave(savedItem: MenuItem, intent: SaveIntent): void {
-		if (!submitEdits(createSaveItemEdits(content, savedItem))) return;
-		if (intent === "close") {
+		if (!submitEdits(createSaveItemEdits(content, savedItem))) {
+			// Plans has opened, and signing up there closes this screen. The changes within the plan are kept.
+			const itemWithinPlan = { ...savedItem, hidden: item.hidden, categoryId: item.categoryId };
+			if (submitEdits(createSaveItemEdits(content, itemWithinPlan))) onClose();
+		} else if (intent === "close") {
 			onClose();
 		} else {
 			showToast(t("menu.added", { name: isolateText(getText(savedItem.name)) }));
@@ -60,6 +64,12 @@ export function ItemSheet({
 		onClose();
 	}
 
+	// After "Save and add another", Save on the untouched form means that the owner has finished.
+	function handleSavePress(): void {
+		if (form.hasChanges) form.submitForm("close");
+		else onClose();
+	}
+
 	function handleDelete(): void {
 		submitEdits([createDeleteEdit("menuItems", item.id)]);
 		handleDiscard();
@@ -71,6 +81,15 @@ export function ItemSheet({
 				title={t(isNew ? "menu.item.add" : "menu.item.edit")}
 				hasUnsavedChanges={form.hasChanges}
 				onClose={handleDiscard}
+				headerAction={
+					!isNew && (
+						<IconButton
+							icon={Trash}
+							label={t("menu.item.delete")}
+							onPress={() => setNestedSheet("delete")}
+						/>
+					)
+				}
 				footer={
 					<View style={styles.footer}>
 						{isNew && (
@@ -83,7 +102,7 @@ export function ItemSheet({
 						)}
 						<Button
 							label={t("common.save")}
-							onPress={() => form.submitForm("close")}
+							onPress={handleSavePress}
 							style={styles.primaryButton}
 						/>
 					</View>
@@ -91,6 +110,8 @@ export function ItemSheet({
 			>
 				<ImageField kind="menuPhoto" imageUrl={form.photoUrl} onChange={form.setPhotoUrl} />
 				<LocalizedTextFields
+					ref={form.getFieldRef("name")}
+					onNext={() => form.focusField(values.priceOptions.length > 0 ? "optionName:0" : "price")}
 					label={t("menu.name")}
 					value={values.name}
 					onChange={(name) => setValues({ name })}
@@ -108,16 +129,6 @@ export function ItemSheet({
 					multiline
 				/>
 				<NutritionFields form={form} />
-				{!isNew && (
-					<Button
-						variant="destructive"
-						size="small"
-						icon={Trash}
-						label={t("menu.item.delete")}
-						onPress={() => setNestedSheet("delete")}
-						style={styles.deleteButton}
-					/>
-				)}
 			</FormSheet>
 			{nestedSheet === "currency" && (
 				<CurrencyPickerSheet
@@ -152,7 +163,6 @@ export function ItemSheet({
 }
 
 const styles = StyleSheet.create({
-	deleteButton: { marginTop: 8 },
 	footer: { flexDirection: "row", gap: 10 },
 	secondaryButton: { flexGrow: 1, flexShrink: 1 },
 	primaryButton: { flexGrow: 4 },

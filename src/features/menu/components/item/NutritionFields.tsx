@@ -18,6 +18,7 @@ export function NutritionFields({ form }: { form: ItemForm }): ReactNode {
 	return (
 		<>
 			<TextField
+				ref={form.getFieldRef("calories")}
 				label={t("menu.item.calories")}
 				value={values.calories}
 				onChangeText={(calories) => setValues({ calories })}

@@ -1,11 +1,11 @@
 import { getCurrencyDecimalCount, type PriceError } from "@wijha/domain";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { TextField } from "@/components/ui/TextField";
+import { TextField, type TextFieldRef } from "@/components/ui/TextField";
 import { Touchable } from "@/components/ui/Touchable";
 import { SIZES } from "@/theme";
 
@@ -15,6 +15,7 @@ interface PriceFieldProps {
 	error: PriceError | undefined;
 	onChange(value: string): void;
 	onPickCurrency(): void;
+	ref: Ref<TextFieldRef>;
 }
 
 export function PriceField({
@@ -23,10 +24,12 @@ export function PriceField({
 	error,
 	onChange,
 	onPickCurrency,
+	ref,
 }: PriceFieldProps): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<TextField
+			ref={ref}
 			label={t("menu.item.price")}
 			value={value}
 			onChangeText={onChange}

@@ -1,4 +1,9 @@
-import { MAX_LENGTHS, MAX_PRICE_OPTIONS } from "@wijha/domain";
+import {
+	hasLocalizedText,
+	type LocalizedText,
+	MAX_LENGTHS,
+	MAX_PRICE_OPTIONS,
+} from "@wijha/domain";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
@@ -10,7 +15,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { createThemedStyles, RADII } from "@/theme";
 import type { ItemForm } from "../../hooks/useItemForm";
-import { appendPriceOption, type OptionValues } from "../../itemForm";
+import { appendPriceOption, namePriceOptions, type OptionValues } from "../../itemForm";
+import { OptionSuggestions } from "./OptionSuggestions";
 import { PriceField } from "./PriceField";
 
 /** One price, or a named price for each size or duration. */
@@ -23,8 +29,10 @@ export function PriceFields({
 }): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const { values, errors, setValues } = form;
+	const { values, errors, setValues, getFieldRef, focusField } = form;
 	const { priceOptions, currency } = values;
+	const areOptionsUnnamed =
+		priceOptions.length > 0 && !priceOptions.some(({ name }) => hasLocalizedText(name));
 
 	function updateOption(key: number, fields: Partial<OptionValues>): void {
 		setValues({
@@ -39,10 +47,15 @@ export function PriceFields({
 		setValues({ price, priceOptions: priceOptions.filter((option) => option.key !== key) });
 	}
 
+	function applySuggestion(names: LocalizedText[]): void {
+		setValues({ priceOptions: namePriceOptions(priceOptions, names) });
+	}
+
 	return (
 		<View style={styles.container}>
 			{priceOptions.length === 0 && (
 				<PriceField
+					ref={getFieldRef("price")}
 					value={values.price}
 					onChange={(price) => setValues({ price })}
 					error={errors?.priceError}
@@ -50,6 +63,7 @@ export function PriceFields({
 					onPickCurrency={onPickCurrency}
 				/>
 			)}
+			{areOptionsUnnamed && <OptionSuggestions onSelect={applySuggestion} />}
 			{priceOptions.map((option, index) => (
 				<View key={option.key} style={styles.option}>
 					<View style={styles.optionHeader}>
@@ -64,6 +78,8 @@ export function PriceFields({
 						/>
 					</View>
 					<LocalizedTextFields
+						ref={getFieldRef(`optionName:${index}`)}
+						onNext={() => focusField(`optionPrice:${index}`)}
 						label={t("menu.option.name")}
 						value={option.name}
 						onChange={(name) => updateOption(option.key, { name })}
@@ -79,6 +95,7 @@ export function PriceFields({
 						error={errors?.priceOptions[index]?.isNameMissing ? t("menu.nameRequired") : undefined}
 					/>
 					<PriceField
+						ref={getFieldRef(`optionPrice:${index}`)}
 						value={option.price}
 						onChange={(price) => updateOption(option.key, { price })}
 						error={errors?.priceOptions[index]?.priceError}
