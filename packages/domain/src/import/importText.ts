@@ -25,7 +25,7 @@ const WORKBOOK_SIGNATURES = [
 ];
 const ARABIC_PRESENTATION_FORMS = /[\ufb50-\ufdef\ufe70-\ufefc]+/g;
 const LINE_BREAK_PATTERN = /\r\n|[\r\n\u2028\u2029]/g;
-const UNCLOSED_CELL_PATTERN = /(?:^|[\t;؛|,،]) *"(?:[^"]|"")*$/;
+const UNCLOSED_CELL_PATTERN = /(?:^|[\t;؛|,،]) *"[^"]*(?:""[^"]*)*$/;
 
 export function decodeImportFile(bytes: Uint8Array): Result<string, ImportError> {
 	if (bytes.length > MAX_IMPORT_BYTES) return { ok: false, error: "tooLarge" };
