@@ -6,7 +6,7 @@ import { playHaptic } from "@/lib/haptics";
 import { getRequestErrorReason, type RequestErrorReason } from "@/services/requestErrors";
 import { useServices } from "@/services/services";
 import { useIsOnline } from "@/stores/connectionStore";
-import { usePageStore } from "@/stores/pageStore";
+import { recordPublication, usePageStore } from "@/stores/pageStore";
 
 const CHECK_DEBOUNCE_MS = 300;
 
@@ -38,7 +38,9 @@ export function useHandleForm(onClaimed?: (handle: string) => void): HandleForm 
 		mutationFn: (handle: string) => callFunction("claimHandle", { handle }),
 		onSuccess: (result) => {
 			playHaptic(result.ok ? "success" : "error");
-			if (result.ok) onClaimed?.(result.value);
+			if (!result.ok) return;
+			recordPublication({ handle: result.value });
+			onClaimed?.(result.value);
 		},
 	});
 

@@ -1,20 +1,26 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { PageStatus } from "@wijha/domain";
 import { createTestContent, createTestMenu } from "@wijha/domain/test";
 import { setStringAsync } from "expo-clipboard";
 import { PixelRatio, Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
+import { mockPageController } from "@/test/pageController";
 import { renderScreen, type ScreenOptions } from "@/test/renderScreen";
+import { pressButton, selectOption } from "@/test/userActions";
 import { ShareScreen } from "./ShareScreen";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
+jest.mock("@/components/page/qr/QrCode", () => ({
+	...jest.requireActual("@/components/page/qr/QrCode"),
+	rasterizeQrCode: async () => "data:image/png;base64,AAAA",
+}));
 
 const PNG_BASE64 =
 	"iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==";
 
 beforeEach(() => {
-	jest.mocked(captureRef).mockResolvedValue(PNG_BASE64);
+	jest.mocked(captureRef).mockReset().mockResolvedValue(PNG_BASE64);
 	jest.mocked(setStringAsync).mockResolvedValue(true);
 });
 
@@ -25,12 +31,17 @@ function renderWithStatus(status: PageStatus, { pageState, ...options }: ScreenO
 	});
 }
 
-function pressButton(name: string) {
-	return fireEvent.press(screen.getByRole("button", { name }));
+function findQrImage() {
+	return waitFor(() => {
+		const [qrImage] = screen.container.queryAll(({ props }) => props.onDisplay);
+		expect(qrImage).toBeDefined();
+		return qrImage;
+	});
 }
 
-function selectFormat(name: string) {
-	return fireEvent.press(screen.getByRole("radio", { name }));
+async function exportImage(buttonName: string) {
+	await pressButton(buttonName);
+	await fireEvent(await findQrImage(), "display");
 }
 
 describe("before publishing", () => {
@@ -58,6 +69,16 @@ describe("a draft", () => {
 		await renderWithStatus("draft", { services: { callFunction } });
 		await pressButton("Publish");
 		expect(callFunction).toHaveBeenCalledWith("setPageStatus", { status: "published" });
+	});
+
+	it("records the publication without waiting for a snapshot", async () => {
+		const publication = { handle: "dallah", status: "published" };
+		const controller = mockPageController();
+		await renderWithStatus("draft", {
+			services: { callFunction: jest.fn().mockResolvedValue({ ok: true, value: publication }) },
+		});
+		await pressButton("Publish");
+		expect(controller.recordPublication).toHaveBeenCalledWith(publication);
 	});
 
 	it("is not published while edits are unsaved", async () => {
@@ -99,7 +120,7 @@ describe("a published page", () => {
 
 	it("shares a PNG named after the handle", async () => {
 		const { services } = await renderWithStatus("published");
-		await pressButton("Share QR image");
+		await exportImage("Share QR image");
 		expect(services.shareFile).toHaveBeenCalledWith(
 			expect.objectContaining({ fileName: "dallah-qr.png", mimeType: "image/png" }),
 		);
@@ -112,8 +133,8 @@ describe("a published page", () => {
 	])("captures the %s at %d x %d pixels", async (formatName, widthPx, heightPx) => {
 		const outputScale = Platform.OS === "ios" ? PixelRatio.get() : 1;
 		await renderWithStatus("published");
-		await selectFormat(formatName);
-		await pressButton("Save to photos");
+		await selectOption(formatName);
+		await exportImage("Save to photos");
 		expect(jest.mocked(captureRef).mock.lastCall?.[1]).toMatchObject({
 			width: widthPx / outputScale,
 			height: heightPx / outputScale,
@@ -127,7 +148,7 @@ describe("a published page", () => {
 		const { services } = await renderWithStatus("published", {
 			services: { saveToPhotos: jest.fn().mockResolvedValue(outcome) },
 		});
-		await pressButton("Save to photos");
+		await exportImage("Save to photos");
 		expect(services.showToast).toHaveBeenCalledWith(expectedMessage);
 	});
 
@@ -135,15 +156,22 @@ describe("a published page", () => {
 		const { services } = await renderWithStatus("published", {
 			services: { saveToPhotos: async () => "denied" },
 		});
-		await pressButton("Save to photos");
-		await pressButton("Share QR image");
+		await exportImage("Save to photos");
+		await exportImage("Share QR image");
 		expect(services.shareFile).toHaveBeenCalledTimes(1);
+	});
+
+	it("captures nothing when the QR image fails to load", async () => {
+		await renderWithStatus("published");
+		await pressButton("Share QR image");
+		await fireEvent(await findQrImage(), "error", { nativeEvent: { error: "Out of memory" } });
+		expect(captureRef).not.toHaveBeenCalled();
 	});
 
 	it("reports a failed capture", async () => {
 		jest.mocked(captureRef).mockRejectedValue(new Error("Failed to capture view snapshot"));
 		const { services } = await renderWithStatus("published");
-		await pressButton("Share QR image");
+		await exportImage("Share QR image");
 		expect(services.showToast).toHaveBeenCalledWith("Couldn't export the image. Please try again.");
 	});
 
@@ -151,7 +179,7 @@ describe("a published page", () => {
 		'prints "%s" on the table card of a page with a menu',
 		async (caption) => {
 			await renderWithStatus("published", { content: createTestContent(createTestMenu(1)) });
-			await selectFormat("Table card");
+			await selectOption("Table card");
 			expect(screen.queryAllByText(caption, { includeHiddenElements: true })).not.toEqual([]);
 		},
 	);

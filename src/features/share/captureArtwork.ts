@@ -20,6 +20,8 @@ export async function captureArtwork(
 		result: "base64",
 		width: format.widthPx / pixelsPerUnit,
 		height: format.heightPx / pixelsPerUnit,
+		// The default on iOS, drawViewHierarchyInRect, can report success with a blank image for a large view.
+		useRenderInContext: true,
 	});
 	return {
 		fileName: `${handle}-${format.fileNameSuffix}.png`,

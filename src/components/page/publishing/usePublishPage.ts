@@ -6,7 +6,7 @@ import type { CallFunction } from "@/services/firebase/callFunction";
 import { getRequestErrorReason } from "@/services/requestErrors";
 import { useServices } from "@/services/services";
 import { useIsOnline } from "@/stores/connectionStore";
-import { flushEdits } from "@/stores/pageStore";
+import { flushEdits, recordPublication } from "@/stores/pageStore";
 
 interface PagePublisher {
 	publishPage(): void;
@@ -28,6 +28,7 @@ export function usePublishPage(onPublished?: () => void): PagePublisher {
 		mutationFn: () => saveAndPublish(callFunction),
 		onSuccess: (result) => {
 			if (!result.ok) return reportFailure(t(`share.publishErrors.${result.error}`));
+			recordPublication(result.value);
 			playHaptic("success");
 			showToast(t("share.published"));
 			onPublished?.();

@@ -1,6 +1,6 @@
-import { Canvas, Fill, Path } from "@shopify/react-native-skia";
+import { Canvas, drawAsPicture, Fill, Path, Skia } from "@shopify/react-native-skia";
 import { getQrColor } from "@wijha/domain";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { buildQrGeometry } from "./qrGeometry";
 
 export const QR_BACKGROUND_COLOR = "#FFFFFF";
@@ -9,15 +9,35 @@ interface QrCodeProps {
 	value: string;
 	/** Darkened when it is too light to scan on white. */
 	color: string;
-	/** The side length in points, including the white quiet zone. */
+	/** The side length, including the white quiet zone. */
 	size: number;
 }
 
-export function QrCode({ value, color, size }: QrCodeProps): ReactNode {
-	const geometry = buildQrGeometry(value);
-	// An `opaque` canvas is a SurfaceView on Android, which view-shot leaves out by default.
+export function QrCode(props: QrCodeProps): ReactNode {
 	return (
-		<Canvas colorSpace="srgb" style={{ width: size, height: size }}>
+		<Canvas colorSpace="srgb" style={{ width: props.size, height: props.size }}>
+			{renderQrShapes(props)}
+		</Canvas>
+	);
+}
+
+/** Draws the code in memory, `size` pixels wide, and returns it as a PNG data URL. */
+export async function rasterizeQrCode(props: QrCodeProps): Promise<string> {
+	const { size } = props;
+	const picture = await drawAsPicture(renderQrShapes(props), Skia.XYWHRect(0, 0, size, size));
+	const surface = Skia.Surface.Make(size, size);
+	if (!surface) throw new Error(`Skia could not allocate a surface of ${size} x ${size} pixels`);
+	surface.getCanvas().drawPicture(picture);
+	const image = surface.makeImageSnapshot();
+	const pngBase64 = image.encodeToBase64();
+	for (const resource of [image, surface, picture]) resource.dispose();
+	return `data:image/png;base64,${pngBase64}`;
+}
+
+function renderQrShapes({ value, color, size }: QrCodeProps): ReactElement {
+	const geometry = buildQrGeometry(value);
+	return (
+		<>
 			<Fill color={QR_BACKGROUND_COLOR} />
 			<Path
 				path={geometry.path}
@@ -25,6 +45,6 @@ export function QrCode({ value, color, size }: QrCodeProps): ReactNode {
 				color={getQrColor(color)}
 				transform={[{ scale: size / geometry.size }]}
 			/>
-		</Canvas>
+		</>
 	);
 }

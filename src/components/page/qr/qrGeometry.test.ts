@@ -4,7 +4,7 @@ import { buildQrGeometry } from "./qrGeometry";
 
 const MODULE_SIZE_PX = 6;
 
-function rasterizeQrCode(value: string) {
+function rasterizeGeometry(value: string) {
 	const { size, path } = buildQrGeometry(value);
 	const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size * MODULE_SIZE_PX}" viewBox="0 0 ${size} ${size}"><path fill-rule="evenodd" d="${path}"/></svg>`;
 	return sharp(Buffer.from(svg)).flatten({ background: "white" }).png().toBuffer();
@@ -18,7 +18,7 @@ describe("buildQrGeometry", () => {
 			`https://europe-west1-wijha-production.cloudfunctions.example/servePublicSite/${"a".repeat(30)}?s=qr`,
 		],
 	])("encodes %s", async (_description, url) => {
-		const { data, info } = await sharp(await rasterizeQrCode(url))
+		const { data, info } = await sharp(await rasterizeGeometry(url))
 			.ensureAlpha()
 			.raw()
 			.toBuffer({ resolveWithObject: true });
@@ -28,7 +28,7 @@ describe("buildQrGeometry", () => {
 	it("leaves a quiet zone of 4 modules", async () => {
 		const url = "https://wijha.example/dallah?s=qr";
 		const symbolSizePx = (buildQrGeometry(url).size - 8) * MODULE_SIZE_PX;
-		const { info } = await sharp(await rasterizeQrCode(url))
+		const { info } = await sharp(await rasterizeGeometry(url))
 			.trim()
 			.toBuffer({ resolveWithObject: true });
 		expect(info).toMatchObject({

@@ -1,11 +1,17 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { usePageDesign } from "@/components/page/design/PageDesignContext";
-import { QR_BACKGROUND_COLOR, QrCode } from "@/components/page/qr/QrCode";
+import { QR_BACKGROUND_COLOR } from "@/components/page/qr/QrCode";
+import type { ArtworkQrProps } from "./artworkSubject";
 
-export function ArtworkQrTile({ value, size }: { value: string; size: number }): ReactNode {
+/** Keeps the square corners of the code inside the rounded corners of the tile. */
+const CODE_SIZE_RATIO = 0.955;
+
+export function ArtworkQrTile({
+	size,
+	renderQrCode,
+}: ArtworkQrProps & { size: number }): ReactNode {
 	const { theme } = usePageDesign();
-	// On Android view-shot draws a Skia canvas last and unclipped, so it is inset from the rounded corners.
 	return (
 		<View
 			style={{
@@ -17,7 +23,7 @@ export function ArtworkQrTile({ value, size }: { value: string; size: number }):
 				backgroundColor: QR_BACKGROUND_COLOR,
 			}}
 		>
-			<QrCode value={value} color={theme.accentColor} size={size * 0.955} />
+			{renderQrCode(size * CODE_SIZE_RATIO)}
 		</View>
 	);
 }

@@ -5,7 +5,7 @@ import { usePageDesign } from "@/components/page/design/PageDesignContext";
 import { ArtworkAvatar } from "./ArtworkAvatar";
 import { ArtworkQrTile } from "./ArtworkQrTile";
 import { ArtworkCaptions, ArtworkNames, ArtworkUrl } from "./ArtworkText";
-import type { ArtworkPartProps } from "./artworkSubject";
+import type { ArtworkPartProps, ArtworkQrProps } from "./artworkSubject";
 import { StarPattern } from "./StarPattern";
 
 const HEIGHT = 178;
@@ -14,7 +14,11 @@ const SAFE_INSETS = { top: 23, bottom: 16 };
 /** A story is read on a phone screen, which is narrower than the printed card. */
 const TEXT_SCALE = 1.15;
 
-export function StoryImage({ subject, unit }: ArtworkPartProps): ReactNode {
+export function StoryImage({
+	subject,
+	unit,
+	renderQrCode,
+}: ArtworkPartProps & ArtworkQrProps): ReactNode {
 	const { colors } = usePageDesign();
 	const textUnit = unit * TEXT_SCALE;
 	return (
@@ -39,7 +43,7 @@ export function StoryImage({ subject, unit }: ArtworkPartProps): ReactNode {
 			>
 				<ArtworkAvatar subject={subject} unit={unit} size={23} />
 				<ArtworkNames subject={subject} unit={textUnit} />
-				<ArtworkQrTile value={subject.qrUrl} size={64 * unit} />
+				<ArtworkQrTile renderQrCode={renderQrCode} size={64 * unit} />
 				<View>
 					<ArtworkCaptions subject={subject} unit={textUnit} />
 					<ArtworkUrl subject={subject} unit={textUnit} />

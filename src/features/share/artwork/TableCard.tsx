@@ -5,14 +5,18 @@ import { usePageDesign } from "@/components/page/design/PageDesignContext";
 import { ArtworkAvatar } from "./ArtworkAvatar";
 import { ArtworkQrTile } from "./ArtworkQrTile";
 import { ArtworkCaptions, ArtworkNames, ArtworkUrl } from "./ArtworkText";
-import type { ArtworkPartProps } from "./artworkSubject";
+import type { ArtworkPartProps, ArtworkQrProps } from "./artworkSubject";
 import { StarPattern } from "./StarPattern";
 
 const HEIGHT = 141;
 /** About 6 mm, so that a printer's unprintable margin or a card holder covers only the pattern. */
 const FRAME_WIDTH = 6;
 
-export function TableCard({ subject, unit }: ArtworkPartProps): ReactNode {
+export function TableCard({
+	subject,
+	unit,
+	renderQrCode,
+}: ArtworkPartProps & ArtworkQrProps): ReactNode {
 	const { colors } = usePageDesign();
 	return (
 		<>
@@ -31,7 +35,7 @@ export function TableCard({ subject, unit }: ArtworkPartProps): ReactNode {
 			<View style={[styles.content, { paddingTop: 12 * unit, paddingBottom: 11 * unit }]}>
 				<ArtworkAvatar subject={subject} unit={unit} size={15} />
 				<ArtworkNames subject={subject} unit={unit} />
-				<ArtworkQrTile value={subject.qrUrl} size={58 * unit} />
+				<ArtworkQrTile renderQrCode={renderQrCode} size={58 * unit} />
 				<View>
 					<ArtworkCaptions subject={subject} unit={unit} />
 					<ArtworkUrl subject={subject} unit={unit} />

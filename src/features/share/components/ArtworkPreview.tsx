@@ -13,7 +13,7 @@ import { Artwork } from "../artwork/Artwork";
 import type { ArtworkSubject } from "../artwork/artworkSubject";
 import { EXPORT_FORMATS, type ExportFormatId } from "../exportFormats";
 
-const MIN_HEIGHT = 220;
+const MIN_HEIGHT = 160;
 const ARTWORK_LAYOUT_WIDTH = 360;
 const QR_CARD_PADDING = 10;
 const QR_CARD_NAME_HEIGHT = 34;
@@ -27,6 +27,7 @@ interface ArtworkPreviewProps {
 export function ArtworkPreview({ formatId, subject }: ArtworkPreviewProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
+	const { theme } = usePageDesign();
 	const [bounds, setBounds] = useState({ width: MIN_HEIGHT, height: MIN_HEIGHT });
 	const { widthPx, heightPx } = EXPORT_FORMATS[formatId];
 	const scale = Math.min(bounds.width / widthPx, bounds.height / heightPx);
@@ -54,7 +55,14 @@ export function ArtworkPreview({ formatId, subject }: ArtworkPreviewProps): Reac
 						layoutWidth={ARTWORK_LAYOUT_WIDTH}
 						style={styles.artwork}
 					>
-						<Artwork formatId={formatId} subject={subject} width={ARTWORK_LAYOUT_WIDTH} />
+						<Artwork
+							formatId={formatId}
+							subject={subject}
+							width={ARTWORK_LAYOUT_WIDTH}
+							renderQrCode={(size) => (
+								<QrCode value={subject.qrUrl} color={theme.accentColor} size={size} />
+							)}
+						/>
 					</ScaledView>
 				)}
 			</Animated.View>

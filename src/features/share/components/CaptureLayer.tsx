@@ -1,22 +1,27 @@
+import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { DirectionScope, useTheme } from "@/theme";
 import { Artwork } from "../artwork/Artwork";
 import type { ArtworkSubject } from "../artwork/artworkSubject";
-import type { ArtworkRef } from "../captureArtwork";
 import { EXPORT_FORMATS, type ExportFormatId } from "../exportFormats";
+import type { ArtworkExport } from "../hooks/useArtworkExport";
 
 interface CaptureLayerProps {
 	formatId: ExportFormatId;
 	subject: ArtworkSubject;
-	artworkRef: ArtworkRef;
+	artworkExport: ArtworkExport;
 }
 
 /**
  * Lays the artwork out at one device pixel per exported pixel, so that the capture is not resampled.
- * It is covered instead of hidden, because a Skia canvas has a surface only while it is being drawn.
+ * It stays mounted under a cover, so that its avatar and fonts have loaded before an export starts.
  */
-export function CaptureLayer({ formatId, subject, artworkRef }: CaptureLayerProps): ReactNode {
+export function CaptureLayer({
+	formatId,
+	subject,
+	artworkExport: { artworkRef, qrImageProps },
+}: CaptureLayerProps): ReactNode {
 	const { colors } = useTheme();
 	return (
 		<DirectionScope aria-hidden direction="ltr" style={[StyleSheet.absoluteFill, styles.layer]}>
@@ -25,6 +30,16 @@ export function CaptureLayer({ formatId, subject, artworkRef }: CaptureLayerProp
 				formatId={formatId}
 				subject={subject}
 				width={EXPORT_FORMATS[formatId].widthPx / PixelRatio.get()}
+				renderQrCode={(size) =>
+					qrImageProps && (
+						<Image
+							{...qrImageProps}
+							alt=""
+							cachePolicy="none"
+							style={{ width: size, height: size }}
+						/>
+					)
+				}
 			/>
 			<View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]} />
 		</DirectionScope>

@@ -1,6 +1,6 @@
 import { buildQrUrl, formatPageAddress, resolvePageTheme } from "@wijha/domain";
 import { listVisibleBlocks } from "@wijha/page-renderer";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { createPageDesign, PageDesignContext } from "@/components/page/design/PageDesignContext";
@@ -12,8 +12,8 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/services/services";
 import type { ArtworkSubject } from "../artwork/artworkSubject";
-import type { ArtworkRef } from "../captureArtwork";
 import { EXPORT_FORMAT_IDS, type ExportFormatId } from "../exportFormats";
+import { useArtworkExport } from "../hooks/useArtworkExport";
 import { ArtworkPreview } from "./ArtworkPreview";
 import { CaptureLayer } from "./CaptureLayer";
 import { PageLink } from "./PageLink";
@@ -22,14 +22,22 @@ import { ShareActions } from "./ShareActions";
 export function PublishedView({ handle }: { handle: string }): ReactNode {
 	const { t } = useTranslation();
 	const subject = useArtworkSubject(handle);
-	const artworkRef: ArtworkRef = useRef(null);
 	const [formatId, setFormatId] = useState<ExportFormatId>("qr");
+	const artworkExport = useArtworkExport(subject, formatId);
+
+	function selectFormat(newFormatId: ExportFormatId): void {
+		// A pending export would capture the new artwork at the previous format's size.
+		if (!artworkExport.pendingDestination) setFormatId(newFormatId);
+	}
+
 	return (
 		<PageDesignContext value={createPageDesign(resolvePageTheme(subject.page))}>
 			<View style={styles.container}>
-				<CaptureLayer formatId={formatId} subject={subject} artworkRef={artworkRef} />
+				<CaptureLayer formatId={formatId} subject={subject} artworkExport={artworkExport} />
 				<ScrollBody
-					footer={<ShareActions artworkRef={artworkRef} formatId={formatId} handle={handle} />}
+					footer={
+						<ShareActions artworkExport={artworkExport} formatId={formatId} handle={handle} />
+					}
 					contentContainerStyle={styles.content}
 				>
 					<View style={styles.title}>
@@ -44,7 +52,7 @@ export function PublishedView({ handle }: { handle: string }): ReactNode {
 							label: t(`share.formats.${id}.name`),
 						}))}
 						value={formatId}
-						onChange={setFormatId}
+						onChange={selectFormat}
 					/>
 					<Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
 						{t(`share.formats.${formatId}.hint`)}

@@ -7,26 +7,24 @@ import { StyleSheet, View } from "react-native";
 import { useCopyPageLink } from "@/components/page/publishing/useCopyPageLink";
 import { Button } from "@/components/ui/Button";
 import { useIsOnline } from "@/stores/connectionStore";
-import type { ArtworkRef } from "../captureArtwork";
-import { EXPORT_FORMATS, type ExportFormatId } from "../exportFormats";
-import { useArtworkExport } from "../hooks/useArtworkExport";
+import type { ExportFormatId } from "../exportFormats";
+import type { ArtworkExport } from "../hooks/useArtworkExport";
 import { OfflineBanner } from "./OfflineBanner";
 
 interface ShareActionsProps {
-	artworkRef: ArtworkRef;
+	artworkExport: ArtworkExport;
 	formatId: ExportFormatId;
 	handle: string;
 }
 
-export function ShareActions({ artworkRef, formatId, handle }: ShareActionsProps): ReactNode {
+export function ShareActions({
+	artworkExport: { exportArtwork, pendingDestination },
+	formatId,
+	handle,
+}: ShareActionsProps): ReactNode {
 	const { t } = useTranslation();
 	const isOnline = useIsOnline();
 	const copyPageLink = useCopyPageLink(handle);
-	const { exportArtwork, pendingDestination } = useArtworkExport(
-		artworkRef,
-		EXPORT_FORMATS[formatId],
-		handle,
-	);
 	return (
 		<>
 			{!isOnline && <OfflineBanner />}

@@ -7,6 +7,7 @@ import { ConfirmSheet } from "@/components/ui/sheets/ConfirmSheet";
 import { getRequestErrorReason } from "@/services/requestErrors";
 import { useServices } from "@/services/services";
 import { useIsOnline } from "@/stores/connectionStore";
+import { recordPublication } from "@/stores/pageStore";
 
 export function UnpublishButton(): ReactNode {
 	const { t } = useTranslation();
@@ -33,6 +34,7 @@ function UnpublishSheet({ onClose }: { onClose(): void }): ReactNode {
 	const { mutate, isPending, error } = useMutation({
 		mutationFn: () => callFunction("setPageStatus", { status: "draft" }),
 		onSuccess: (result) => {
+			if (result.ok) recordPublication(result.value);
 			showToast(t(result.ok ? "share.unpublish.done" : `share.publishErrors.${result.error}`));
 			onClose();
 		},
