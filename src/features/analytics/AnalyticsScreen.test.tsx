@@ -5,6 +5,7 @@ import { createAnalyticsResponse } from "@/components/page/traffic/test/testRepo
 import { useAccountStore } from "@/stores/accountStore";
 import { useConnectionStore } from "@/stores/connectionStore";
 import { renderScreen, type ScreenOptions } from "@/test/renderScreen";
+import { pressButton, selectOption } from "@/test/userActions";
 import { AnalyticsScreen } from "./AnalyticsScreen";
 
 const DAILY_STATS: Partial<DailyStat>[] = [
@@ -50,7 +51,7 @@ async function findRowLabels(listLabel: string) {
 }
 
 async function selectFirstBar() {
-	await fireEvent(await screen.findByRole("slider"), "accessibilityAction", {
+	await fireEvent(await screen.findByRole("adjustable"), "accessibilityAction", {
 		nativeEvent: { actionName: "increment" },
 	});
 }
@@ -71,7 +72,7 @@ describe("report", () => {
 
 	it("shows links beyond the fifth on request", async () => {
 		await renderAnalytics({ content: createTestContent({ blocks: createTestLinks(7) }) });
-		await fireEvent.press(await screen.findByRole("button", { name: "Show more" }));
+		await pressButton("Show more");
 		expect(await findRowLabels("Top links")).toHaveLength(7);
 	});
 
@@ -88,7 +89,7 @@ describe("report", () => {
 	it("loads new figures on a pull", async () => {
 		const callFunction = mockGetAnalytics();
 		await renderAnalytics({}, callFunction);
-		await screen.findByRole("slider");
+		await screen.findByRole("adjustable");
 		callFunction.mockResolvedValue(createAnalyticsResponse([{ views: 81 }]));
 
 		const [scrollView] = screen.container.queryAll(({ props }) => props.refreshControl);
@@ -99,7 +100,7 @@ describe("report", () => {
 
 	it("exports a CSV file through the share sheet", async () => {
 		const { services } = await renderAnalytics();
-		await fireEvent.press(await screen.findByRole("button", { name: "Export CSV" }));
+		await pressButton("Export CSV");
 		expect(services.shareFile).toHaveBeenCalledWith({
 			fileName: "cafe-analytics-2027-01-02-to-2027-01-08.csv",
 			mimeType: "text/csv",
@@ -113,7 +114,7 @@ describe("chart", () => {
 	it("reads the selected day to a screen reader", async () => {
 		await renderAnalytics();
 		await selectFirstBar();
-		expect(screen.getByRole("slider")).toHaveAccessibilityValue({
+		expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({
 			text: "Saturday 2 Jan. Views: 20. Clicks: 3.",
 		});
 	});
@@ -127,15 +128,15 @@ describe("chart", () => {
 	it("shows the totals again once the selection is cleared", async () => {
 		await renderAnalytics();
 		await selectFirstBar();
-		await fireEvent.press(screen.getByRole("button", { name: /Show totals/ }));
+		await pressButton(/Show totals/);
 		expect(screen.getByLabelText(/^Views: 80/)).toBeOnTheScreen();
 	});
 
 	it("groups a year by month", async () => {
 		await renderAnalytics();
-		await fireEvent.press(screen.getByRole("radio", { name: "365 days" }));
+		await selectOption("365 days");
 		expect(
-			await screen.findByRole("slider", { name: /from 9–31 Jan 2026 to 1–8 Jan 2027/ }),
+			await screen.findByRole("adjustable", { name: /from 9–31 Jan 2026 to 1–8 Jan 2027/ }),
 		).toBeOnTheScreen();
 	});
 });
@@ -143,13 +144,13 @@ describe("chart", () => {
 describe("range", () => {
 	it("opens Plans for a locked range", async () => {
 		const { getCurrentRoute } = await renderAnalytics({ plan: "free" });
-		await fireEvent.press(screen.getByRole("radio", { name: "30 days" }));
+		await selectOption("30 days");
 		expect(getCurrentRoute()).toMatchObject({ name: "Plans", params: { limit: "analyticsDays" } });
 	});
 
 	it("returns to 7 days when the plan ends", async () => {
 		await renderAnalytics();
-		await fireEvent.press(screen.getByRole("radio", { name: "30 days" }));
+		await selectOption("30 days");
 		await act(() => useAccountStore.setState({ user: createTestUser({ plan: "free" }) }));
 		expect(screen.getByRole("radio", { name: "7 days" })).toBeChecked();
 	});
@@ -173,7 +174,7 @@ describe("states", () => {
 
 	it("leads a page without a handle to publishing", async () => {
 		const { getCurrentRoute } = await renderAnalytics({ pageState: {} });
-		await fireEvent.press(screen.getByRole("button", { name: "Publish your page" }));
+		await pressButton("Publish your page");
 		expect(getCurrentRoute()?.name).toBe("Share");
 	});
 
@@ -182,8 +183,8 @@ describe("states", () => {
 			{},
 			mockGetAnalytics().mockRejectedValueOnce(new Error("Request failed")),
 		);
-		await fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
-		expect(await screen.findByRole("slider")).toBeOnTheScreen();
+		await pressButton("Retry");
+		expect(await screen.findByRole("adjustable")).toBeOnTheScreen();
 	});
 
 	it("needs a connection while offline", async () => {
@@ -194,7 +195,7 @@ describe("states", () => {
 	it("loads the report when the connection returns", async () => {
 		await renderAnalytics({ isOnline: false });
 		await act(() => useConnectionStore.setState({ isOnline: true }));
-		expect(await screen.findByRole("slider")).toBeOnTheScreen();
+		expect(await screen.findByRole("adjustable")).toBeOnTheScreen();
 	});
 
 	it("asks a guest to sign up", async () => {

@@ -31,18 +31,34 @@ export interface PromptProps {
 	onSubmitPrompt(prompt: Prompt): void;
 }
 
+/** A message that this device sent. It is pending until it has a `refusal` or a `requestError`, or is in the history. */
+export interface OutgoingMessage {
+	request: AssistantRequest;
+	/** The last exchange of the history when the message was sent. */
+	previousExchangeId: string | undefined;
+	/** Why the server refused `request`. */
+	refusal?: AssistantError;
+	/** Why no response arrived. */
+	requestError?: RequestErrorReason;
+}
+
 /** A user's message and the messages that answer it. */
 export interface Exchange {
 	id: string;
 	text: string;
-	/** Empty while the request is pending and after it has failed. */
 	replies: AssistantMessage[];
+	/** Defined while the message is pending and after it has failed. */
+	outgoingMessage?: OutgoingMessage;
 }
 
-/** Groups `messages`, and appends outgoingRequest until it is among them. */
+export function hasMessageFailed({ refusal, requestError }: OutgoingMessage): boolean {
+	return refusal !== undefined || requestError !== undefined;
+}
+
+/** Groups `messages`, and inserts each of outgoingMessages after the exchange that it followed. */
 export function groupExchanges(
 	messages: readonly AssistantMessage[],
-	outgoingRequest: AssistantRequest | undefined,
+	outgoingMessages: readonly OutgoingMessage[],
 ): Exchange[] {
 	const exchanges: Exchange[] = [];
 	for (const message of messages) {
@@ -52,10 +68,19 @@ export function groupExchanges(
 			exchanges.at(-1)?.replies.push(message);
 		}
 	}
-	if (outgoingRequest && !exchanges.some(({ id }) => id === outgoingRequest.messageId)) {
-		exchanges.push({ id: outgoingRequest.messageId, text: outgoingRequest.text, replies: [] });
-	}
-	return exchanges;
+	const listOutgoingAfter = (exchangeId: string | undefined): Exchange[] =>
+		outgoingMessages
+			.filter(({ previousExchangeId }) => previousExchangeId === exchangeId)
+			.map(createOutgoingExchange);
+	return [
+		...listOutgoingAfter(undefined),
+		...exchanges.flatMap((exchange) => [exchange, ...listOutgoingAfter(exchange.id)]),
+	];
+}
+
+function createOutgoingExchange(outgoingMessage: OutgoingMessage): Exchange {
+	const { messageId, text } = outgoingMessage.request;
+	return { id: messageId, text, replies: [], outgoingMessage };
 }
 
 /** Whether the pending cards of `exchange` already fill every empty slot, so that asking again would waste a use. */

@@ -1,6 +1,7 @@
 import {
 	type AssistantAction,
 	getOtherLanguage,
+	hasCustomThemeFields,
 	isPhoneLinkKind,
 	type Language,
 	type LinkKind,
@@ -43,8 +44,8 @@ export function summarizeAction(
 				subtitle: t(`assistant.card.fromBio.${getOtherLanguage(payload.targetLanguage)}`),
 			};
 		case "applyPreset": {
-			const { themeId, bgColor, accentColor, fontAr, fontEn } = payload.previousTheme;
-			const isCustom = [bgColor, accentColor, fontAr, fontEn].some((value) => value !== null);
+			const { themeId } = payload.previousTheme;
+			const isCustom = hasCustomThemeFields(payload.previousTheme);
 			return {
 				title: THEME_PRESETS[payload.themeId].name[language],
 				subtitle: t(

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import type { PageStatus } from "@wijha/domain";
 import { createTestContent, createTestLink, createTestLinks } from "@wijha/domain/test";
 import { createAnalyticsResponse } from "@/components/page/traffic/test/testReport";
 import { renderScreen, type ScreenOptions } from "@/test/renderScreen";
+import { fillField, pressButton } from "@/test/userActions";
 import { DashboardScreen } from "./DashboardScreen";
 
 const TAKEN = { ok: false, error: "taken" };
@@ -35,23 +36,15 @@ function renderDashboard({ status, responses, ...options }: DashboardOptions = {
 	});
 }
 
-function typeHandle(text: string) {
-	return fireEvent.changeText(screen.getByLabelText("Handle"), text);
-}
-
-function pressButton(name: string | RegExp) {
-	return fireEvent.press(screen.getByRole("button", { name }));
-}
-
 describe("without a handle", () => {
 	it.each([
 		["Admin", "Reserved"],
 		["cafe", /Available: .wijha.example\/cafe/],
 		["قهوة", /only English letters/],
 		["a".repeat(31), /30 characters or fewer/],
-	])("answers the input %s with %s", async (input, expectedText) => {
+	])("for the input %s shows %s", async (input, expectedText) => {
 		await renderDashboard();
-		await typeHandle(input);
+		await fillField("Handle", input);
 		expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 	});
 
@@ -64,20 +57,20 @@ describe("without a handle", () => {
 
 	it("shows no error for a short handle while it is being typed", async () => {
 		await renderDashboard();
-		await typeHandle("ab");
+		await fillField("Handle", "ab");
 		expect(screen.queryByRole("alert")).toBeNull();
 	});
 
 	it("names the minimum length when a short handle is submitted", async () => {
 		await renderDashboard();
-		await typeHandle("ab");
+		await fillField("Handle", "ab");
 		await pressButton("Claim handle");
 		expect(await screen.findByRole("alert")).toHaveTextContent("Use at least 3 characters.");
 	});
 
 	it("claims the normalized handle", async () => {
 		const { services } = await renderDashboard();
-		await typeHandle(" @Cafe ");
+		await fillField("Handle", " @Cafe ");
 		await pressButton("Claim handle");
 		await waitFor(() =>
 			expect(services.callFunction).toHaveBeenCalledWith("claimHandle", { handle: "cafe" }),
@@ -86,7 +79,7 @@ describe("without a handle", () => {
 
 	it("shows Taken when someone else claims the handle after its check", async () => {
 		await renderDashboard({ responses: { claimHandle: TAKEN } });
-		await typeHandle("cafe");
+		await fillField("Handle", "cafe");
 		await screen.findByText(/Available/);
 		await pressButton("Claim handle");
 		expect(await screen.findByText("Taken")).toBeOnTheScreen();
@@ -94,7 +87,7 @@ describe("without a handle", () => {
 
 	it("needs a connection to check a handle", async () => {
 		await renderDashboard({ isOnline: false });
-		await typeHandle("cafe");
+		await fillField("Handle", "cafe");
 		expect(screen.getByText("Needs connection")).toBeOnTheScreen();
 	});
 });
@@ -188,7 +181,7 @@ describe("after a downgrade", () => {
 	});
 
 	it.each(["3 links", "Your own colours and fonts", /Nothing was deleted/])(
-		"says %s",
+		"shows %s",
 		async (expectedText) => {
 			await renderDashboard({ status: "published", content });
 			expect(screen.getByText(expectedText)).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { createTestContent, createTestLinks } from "@wijha/domain/test";
 import { Image } from "expo-image";
 import { Linking } from "react-native";
 import { renderScreen, type ScreenOptions } from "@/test/renderScreen";
+import { selectOption } from "@/test/userActions";
 import { PreviewScreen } from "./PreviewScreen";
 
 jest.mock("expo-image", () => ({ Image: { loadAsync: jest.fn() } }));
@@ -29,7 +30,7 @@ async function renderPreviewHtml(options?: ScreenOptions): Promise<string> {
 describe("PreviewScreen", () => {
 	it("renders the language of the switch", async () => {
 		await renderScreen(PreviewScreen);
-		await fireEvent.press(screen.getByRole("radio", { name: "العربية" }));
+		await selectOption("العربية");
 		expect(getPreviewHtml()).toContain('<html lang="ar" dir="rtl">');
 	});
 
@@ -92,7 +93,7 @@ describe("PreviewScreen", () => {
 		expect(html).not.toContain("<img");
 	});
 
-	it("says when no app opens a pressed link", async () => {
+	it("shows a toast when no app opens a pressed link", async () => {
 		jest.spyOn(Linking, "openURL").mockRejectedValue(new Error("No activity found"));
 		const { services } = await renderScreen(PreviewScreen);
 		await fireEvent(screen.getByLabelText("Page preview"), "linkPress", "tel:+966512345678");

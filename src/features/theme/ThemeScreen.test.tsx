@@ -7,57 +7,54 @@ import {
 } from "@wijha/domain/test";
 import { useAccountStore } from "@/stores/accountStore";
 import { getPageContent, renderScreen } from "@/test/renderScreen";
+import { fillField, pressButton, pressControl, selectOption } from "@/test/userActions";
 import { ThemeScreen } from "./ThemeScreen";
 
 const CUSTOMIZED_CONTENT = createTestContent({
 	page: { themeId: "palm", accentColor: "#112233", fontEn: "lora" },
 });
 
-function pressControl(role: "button" | "radio" | "switch", name: string | RegExp) {
-	return fireEvent.press(screen.getByRole(role, { name }));
-}
-
 function queryMiniPreviewText(text: string) {
 	return screen.queryByText(text, { includeHiddenElements: true });
 }
 
 async function selectFont(name: string) {
-	await pressControl("radio", "Fonts");
-	await pressControl("radio", name);
+	await selectOption("Fonts");
+	await selectOption(name);
 }
 
 async function submitAccentHex(input: string) {
-	await pressControl("radio", "Colours");
-	await pressControl("button", /^Accent/);
-	await fireEvent.changeText(screen.getByLabelText("Hex code"), input);
-	await pressControl("button", "Use this colour");
+	await selectOption("Colours");
+	await pressButton(/^Accent/);
+	await fillField("Hex code", input);
+	await pressButton("Use this colour");
 }
 
 describe("presets and buttons", () => {
 	it("saves a preset with its button style on Free", async () => {
 		await renderScreen(ThemeScreen);
-		await pressControl("radio", "Oud");
+		await selectOption("Oud");
 		expect(getPageContent().page).toMatchObject({ themeId: "oud", buttonStyle: "square" });
 	});
 
 	it("clears custom values when a preset is selected", async () => {
 		await renderScreen(ThemeScreen, { plan: "starter", content: CUSTOMIZED_CONTENT });
-		await pressControl("radio", "Oud");
+		await selectOption("Oud");
 		expect(getPageContent().page).toMatchObject({ accentColor: null, fontEn: null });
 	});
 
 	it("restores the custom theme on Undo, also after several presets", async () => {
 		await renderScreen(ThemeScreen, { plan: "starter", content: CUSTOMIZED_CONTENT });
-		await pressControl("radio", "Oud");
-		await pressControl("radio", "Rose");
-		await pressControl("button", "Undo");
+		await selectOption("Oud");
+		await selectOption("Rose");
+		await pressButton("Undo");
 		expect(getPageContent().page).toEqual(CUSTOMIZED_CONTENT.page);
 	});
 
 	it("saves a button style on Free", async () => {
 		await renderScreen(ThemeScreen);
-		await pressControl("radio", "Buttons");
-		await pressControl("radio", "Pill");
+		await selectOption("Buttons");
+		await selectOption("Pill");
 		expect(getPageContent().page.buttonStyle).toBe("pill");
 	});
 });
@@ -75,9 +72,23 @@ describe("colours and fonts on Starter", () => {
 		expect(screen.getByRole("alert")).toHaveTextContent(/^Use 6 characters/);
 	});
 
+	it("lets a screen reader adjust a colour by Arabic channel names", async () => {
+		await renderScreen(ThemeScreen, {
+			plan: "starter",
+			language: "ar",
+			content: createTestContent({ page: { accentColor: "#660000" } }),
+		});
+		await selectOption("الألوان");
+		await pressButton(/^اللون الرئيسي/);
+		await fireEvent(screen.getByRole("adjustable", { name: "السطوع" }), "accessibilityAction", {
+			nativeEvent: { actionName: "increment" },
+		});
+		expect(screen.getByDisplayValue("#730000")).toBeOnTheScreen();
+	});
+
 	it("lists only Arabic fonts for the Arabic slot", async () => {
 		await renderScreen(ThemeScreen, { plan: "starter" });
-		await pressControl("radio", "Fonts");
+		await selectOption("Fonts");
 		const arabicFonts = within(screen.getByLabelText("Arabic font"));
 		expect(arabicFonts.getByRole("radio", { name: "Tajawal" })).toBeOnTheScreen();
 		expect(arabicFonts.queryByRole("radio", { name: "Lora" })).toBeNull();
@@ -109,7 +120,7 @@ describe("a paid font on Free", () => {
 	])("is passed to the screen that %s opens", async (buttonName, expectedRoute) => {
 		const { getCurrentRoute } = await renderScreen(ThemeScreen);
 		await selectFont("Lora");
-		await pressControl("button", buttonName);
+		await pressButton(buttonName);
 		expect(getCurrentRoute()).toMatchObject(expectedRoute);
 	});
 
@@ -117,14 +128,14 @@ describe("a paid font on Free", () => {
 		await renderScreen(ThemeScreen);
 		await selectFont("Lora");
 		await act(() => useAccountStore.setState({ user: createTestUser({ plan: "starter" }) }));
-		await pressControl("button", "Save");
+		await pressButton("Save");
 		expect(getPageContent().page.fontEn).toBe("lora");
 	});
 
 	it("can be discarded", async () => {
 		await renderScreen(ThemeScreen);
 		await selectFont("Lora");
-		await pressControl("button", "Back to my preset");
+		await pressButton("Back to my preset");
 		expect(screen.getByRole("radio", { name: "Outfit" })).toBeChecked();
 	});
 });

@@ -23,7 +23,7 @@ import { ButtonStylePicker } from "./components/ButtonStylePicker";
 import { ColorsPanel } from "./components/ColorsPanel";
 import { FontsPanel } from "./components/FontsPanel";
 import { MiniPreview } from "./components/MiniPreview";
-import { PresetGrid } from "./components/PresetGrid";
+import { PresetGrid, PresetGridSkeleton } from "./components/PresetGrid";
 import { PreviewLanguageButton } from "./components/PreviewLanguageButton";
 import { TrialBar } from "./components/TrialBar";
 import { type ThemeEditor, useThemeEditor } from "./hooks/useThemeEditor";
@@ -57,7 +57,7 @@ export function ThemeScreen(): ReactNode {
 					<>
 						<SkeletonBlock height={previewHeight} borderRadius={RADII.sheet} />
 						<SkeletonBlock height={SIZES.headerButton} />
-						<SkeletonBlock height={104} />
+						<PresetGridSkeleton />
 					</>
 				}
 			>

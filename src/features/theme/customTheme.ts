@@ -24,7 +24,3 @@ export function getCustomFields(theme: PageTheme, themeId: ThemePresetId): Custo
 		fontEn: getCustomValue("fontEn"),
 	};
 }
-
-export function hasCustomFields({ bgColor, accentColor, fontAr, fontEn }: CustomFields): boolean {
-	return [bgColor, accentColor, fontAr, fontEn].some((value) => value !== null);
-}

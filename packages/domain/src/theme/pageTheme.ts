@@ -23,6 +23,16 @@ export function getPresetFields(themeId: ThemePresetId): ThemeFields {
 	return { themeId, buttonStyle: THEME_PRESETS[themeId].buttonStyle, ...PRESET_THEME_FIELDS };
 }
 
+/** Whether any colour or font differs from the preset's, which needs a paid plan. */
+export function hasCustomThemeFields({
+	bgColor,
+	accentColor,
+	fontAr,
+	fontEn,
+}: Pick<ThemeFields, keyof typeof PRESET_THEME_FIELDS>): boolean {
+	return [bgColor, accentColor, fontAr, fontEn].some((value) => value !== null);
+}
+
 export function getThemeFont(theme: PageTheme, language: Language): FontId {
 	return language === "ar" ? theme.fontAr : theme.fontEn;
 }

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { type ColorName, useTheme } from "@/theme";
+import { type ColorName, MAX_COMPACT_FONT_SCALE, useTheme } from "@/theme";
 
 /** Below this window width, three five-digit figures do not fit in one row at full size. */
 const MIN_FULL_SIZE_WIDTH = 375;
@@ -59,6 +59,7 @@ export function Metric({
 					color="textSecondary"
 					numberOfLines={1}
 					adjustsFontSizeToFit
+					maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
 					style={styles.text}
 				>
 					{label}
@@ -77,6 +78,7 @@ export function Metric({
 					<Text
 						variant="captionMedium"
 						color={CHANGE_STYLES[change.direction].color}
+						maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
 						style={styles.text}
 					>
 						{change.amount}

@@ -77,7 +77,8 @@ export function TrafficChart({
 		<GestureDetector gesture={gesture} touchAction="pan-y">
 			<View
 				accessible
-				role="slider"
+				// React Native maps role="slider" to no iOS trait, so VoiceOver could not adjust it.
+				accessibilityRole="adjustable"
 				aria-label={t("analytics.chart.label", {
 					start: periods[0]?.name,
 					end: periods.at(-1)?.name,

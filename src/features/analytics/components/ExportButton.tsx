@@ -18,14 +18,13 @@ export function ExportButton({
 	const { t } = useTranslation();
 	const { shareFile, showToast } = useServices();
 	const handle = usePageStore(({ publication }) => publication.handle);
-	const blocks = usePageStore(({ content }) => content.blocks);
 	const { mutate: exportReport, isPending } = useMutation({
 		mutationFn: () =>
 			shareFile({
 				fileName: `${handle}-analytics-${report.days[0]?.date}-to-${report.days.at(-1)?.date}.csv`,
 				mimeType: "text/csv",
 				encoding: "utf8",
-				content: formatReportCsv(report, blocks, t),
+				content: formatReportCsv(report, usePageStore.getState().content.blocks, t),
 			}),
 		onError: () => showToast(t("analytics.export.failed")),
 	});

@@ -28,7 +28,10 @@ export function RangePicker({ value, onChange }: RangePickerProps): ReactNode {
 			options={ANALYTICS_RANGES.map((rangeDays) => ({
 				value: rangeDays,
 				label: t("analytics.rangeDays", { count: rangeDays }),
-				icon: isRangeAllowed(rangeDays, plan) ? undefined : Lock,
+				...(!isRangeAllowed(rangeDays, plan) && {
+					icon: Lock,
+					accessibilityHint: t("analytics.locked.hint"),
+				}),
 			}))}
 			value={value}
 			onChange={handleChange}

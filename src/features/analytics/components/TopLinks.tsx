@@ -3,10 +3,10 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BlockIcon } from "@/components/page/BlockIcon";
+import { useFocusedPageContent } from "@/components/page/useFocusedPageContent";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
-import { usePageStore } from "@/stores/pageStore";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { RankedList } from "./RankedList";
 import { RankedRow } from "./RankedRow";
@@ -17,7 +17,7 @@ const ROW_COUNT_INCREMENT = 25;
 export function TopLinks({ report }: { report: AnalyticsReport }): ReactNode {
 	const { t } = useTranslation();
 	const language = useSettingsStore((settings) => settings.appLanguage);
-	const blocks = usePageStore(({ content }) => content.blocks);
+	const { blocks } = useFocusedPageContent();
 	const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
 	const { rankedLinks, deletedLinkClicks } = rankLinks(blocks, report.links);

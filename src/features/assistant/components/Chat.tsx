@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { cleanInput } from "@wijha/domain";
+import { type AssistantRequest, cleanInput } from "@wijha/domain";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -17,7 +17,7 @@ import {
 	hasPendingTranslation,
 	type Prompt,
 } from "../conversation";
-import { useOutgoingMessage } from "../hooks/useOutgoingMessage";
+import { useOutbox } from "../hooks/useOutbox";
 import { useRoutePrompt } from "../hooks/useRoutePrompt";
 import { ChatLoadBoundary } from "./ChatLoadBoundary";
 import { ChatNotice } from "./ChatNotice";
@@ -48,15 +48,16 @@ export function Chat({ conversation, consentNoticeId, onRetryLoad }: ChatProps):
 		else navigation.navigate("Plans", { limit: "assistantRequests" });
 	}
 
-	const outgoingMessage = useOutgoingMessage(conversation, openUpgrade);
+	const outbox = useOutbox(conversation, openUpgrade);
 	const { messages, quota } = conversation;
-	const exchanges = groupExchanges(messages ?? [], outgoingMessage.request);
+	const exchanges = groupExchanges(messages ?? [], outbox.outgoingMessages);
 	const isQuotaExhausted = quota?.remainingUses === 0;
+	const lastRefusal = exchanges.at(-1)?.outgoingMessage?.refusal;
 
 	function sendPrompt(prompt: Prompt): void {
 		Keyboard.dismiss();
 		setDraftText((text) => (cleanInput(text) === prompt.text ? "" : text));
-		outgoingMessage.sendPrompt(prompt);
+		outbox.sendPrompt(prompt);
 	}
 
 	function submitPrompt(prompt: Prompt): void {
@@ -76,12 +77,12 @@ export function Chat({ conversation, consentNoticeId, onRetryLoad }: ChatProps):
 		sendPrompt(prompt);
 	}
 
-	function editFailedMessage(failedText: string): void {
-		setDraftText((text) => `${failedText}\n${text}`.trim());
-		outgoingMessage.discardRequest();
+	function editFailedRequest(request: AssistantRequest): void {
+		setDraftText((text) => `${request.text}\n${text}`.trim());
+		outbox.removeRequest(request);
 	}
 
-	useRoutePrompt(isPageReady && messages !== undefined && !outgoingMessage.isPending, submitPrompt);
+	useRoutePrompt(isPageReady && messages !== undefined && !outbox.isSending, submitPrompt);
 
 	return (
 		<Screen>
@@ -99,23 +100,21 @@ export function Chat({ conversation, consentNoticeId, onRetryLoad }: ChatProps):
 				) : (
 					<ExchangeList
 						exchanges={exchanges}
-						outgoingMessage={outgoingMessage}
 						onSetActionStatus={conversation.setActionStatus}
-						onEditFailedMessage={editFailedMessage}
+						onEditRequest={editFailedRequest}
+						onRetryRequest={outbox.retryRequest}
 						onSubmitPrompt={submitPrompt}
 					/>
 				)}
 				<Composer
 					text={draftText}
-					canSend={isOnline && !outgoingMessage.isPending}
+					canSend={isOnline && !outbox.isSending}
 					isFollowUp={exchanges.length > 0}
 					onChangeText={setDraftText}
 					onSubmitPrompt={submitPrompt}
 				>
 					<ChatNotice
-						isQuotaExhausted={
-							isQuotaExhausted || outgoingMessage.refusal === "guestCapacityReached"
-						}
+						isQuotaExhausted={isQuotaExhausted || lastRefusal === "guestCapacityReached"}
 						onUpgrade={openUpgrade}
 					/>
 				</Composer>

@@ -3,20 +3,13 @@ import { cleanInput, hasArabicLetters, MAX_ASSISTANT_MESSAGE_LENGTH } from "@wij
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { type ReactNode, use, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { AlertText } from "@/components/ui/AlertText";
 import { IconButton } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
+import { TextInput } from "@/components/ui/TextInput";
 import { formatNumber } from "@/lib/formatNumber";
-import {
-	createThemedStyles,
-	getMaxFontScale,
-	getTextStyle,
-	RADII,
-	SIZES,
-	useLayoutDirection,
-	useTheme,
-} from "@/theme";
+import { createThemedStyles, getTextStyle, RADII, SIZES, useLayoutDirection } from "@/theme";
 import type { PromptProps } from "../conversation";
 import { detectTextDirection } from "../detectTextDirection";
 
@@ -39,7 +32,6 @@ export function Composer({
 }: ComposerProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const { colors } = useTheme();
 	const tabBarHeight = use(BottomTabBarHeightContext);
 	const layoutDirection = useLayoutDirection();
 	const [isFocused, setIsFocused] = useState(false);
@@ -53,9 +45,9 @@ export function Composer({
 		<KeyboardStickyView offset={{ opened: tabBarHeight }} style={styles.container}>
 			{children}
 			{isTooLong && (
-				<Text role="alert" aria-live="polite" variant="caption" color="error">
+				<AlertText variant="caption" color="error">
 					{t("common.tooLong", { maxLength: formatNumber(MAX_ASSISTANT_MESSAGE_LENGTH) })}
-				</Text>
+				</AlertText>
 			)}
 			<View style={[styles.frame, isFocused && styles.focused, isTooLong && styles.invalid]}>
 				<TextInput
@@ -66,9 +58,6 @@ export function Composer({
 							? "assistant.composer.followUpPlaceholder"
 							: "assistant.composer.placeholder",
 					)}
-					placeholderTextColor={colors.textSecondary}
-					cursorColor={colors.accent}
-					maxFontSizeMultiplier={getMaxFontScale("input")}
 					autoComplete="off"
 					value={text}
 					onChangeText={onChangeText}

@@ -8,6 +8,7 @@ import Utensils from "lucide-react-native/icons/utensils";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useFocusedPageContent } from "@/components/page/useFocusedPageContent";
 import { Chip } from "@/components/ui/Chip";
 import { EmptyState, IconIllustration } from "@/components/ui/EmptyState";
 import { Row } from "@/components/ui/Row";
@@ -15,7 +16,6 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { formatNumber } from "@/lib/formatNumber";
 import { SIZES } from "@/theme";
 import type { PromptProps } from "../conversation";
-import { useFocusedPageContent } from "../hooks/useFocusedPageContent";
 import { ACTION_ICONS } from "./ActionIcon";
 import { ChatScrollView } from "./ChatScrollView";
 

@@ -1,25 +1,24 @@
-import { getActionId } from "@wijha/domain";
+import { type AssistantRequest, getActionId } from "@wijha/domain";
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles, RADII } from "@/theme";
 import type { Conversation, Exchange } from "../conversation";
-import type { OutgoingMessage } from "../hooks/useOutgoingMessage";
 import { ActionCard } from "./ActionCard";
 import { OutgoingStatus } from "./OutgoingStatus";
 import { Paragraph } from "./Paragraph";
 
 export interface ExchangeItemProps {
 	exchange: Exchange;
-	outgoingMessage: OutgoingMessage;
 	onSetActionStatus: Conversation["setActionStatus"];
-	onEditFailedMessage(text: string): void;
+	onEditRequest(request: AssistantRequest): void;
+	onRetryRequest(request: AssistantRequest): void;
 }
 
 export function ExchangeItem({
-	exchange: { text, replies },
-	outgoingMessage,
+	exchange: { text, replies, outgoingMessage },
 	onSetActionStatus,
-	onEditFailedMessage,
+	onEditRequest,
+	onRetryRequest,
 }: ExchangeItemProps): ReactNode {
 	const styles = useStyles();
 	return (
@@ -27,10 +26,11 @@ export function ExchangeItem({
 			<View style={styles.bubble}>
 				<Paragraph color="background">{text}</Paragraph>
 			</View>
-			{replies.length === 0 && (
+			{outgoingMessage && (
 				<OutgoingStatus
 					outgoingMessage={outgoingMessage}
-					onEdit={() => onEditFailedMessage(text)}
+					onEdit={() => onEditRequest(outgoingMessage.request)}
+					onRetry={() => onRetryRequest(outgoingMessage.request)}
 				/>
 			)}
 			{replies.map((reply) => (

@@ -17,7 +17,7 @@ export function ExchangeList({
 }: ExchangeListProps): ReactNode {
 	const listRef = useRef<FlashListRef<Exchange>>(null);
 	const lastIndex = exchanges.length - 1;
-	const isAnswered = exchanges[lastIndex]?.replies.length !== 0;
+	const isAnswered = exchanges[lastIndex]?.outgoingMessage === undefined;
 	const [initialIndex] = useState(lastIndex);
 	const [hasLoaded, setHasLoaded] = useState(false);
 

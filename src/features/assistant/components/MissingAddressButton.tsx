@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useFocusedPageContent } from "@/components/page/useFocusedPageContent";
 import { Button } from "@/components/ui/Button";
-import { useFocusedPageContent } from "../hooks/useFocusedPageContent";
 import { getTargetNoun } from "../summarizeAction";
 
 /** Opens the link blockId in the Editor, while it has no target. */

@@ -2,27 +2,31 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AlertText } from "@/components/ui/AlertText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
-import type { OutgoingMessage } from "../hooks/useOutgoingMessage";
+import { hasMessageFailed, type OutgoingMessage } from "../conversation";
 import { ButtonPair } from "./ButtonPair";
 import { PendingIndicator } from "./PendingIndicator";
 
 interface OutgoingStatusProps {
 	outgoingMessage: OutgoingMessage;
 	onEdit(): void;
+	onRetry(): void;
 }
 
 /** Shown under a message that has no reply: the pending indicator, or the failure with Retry. */
 export function OutgoingStatus({
-	outgoingMessage: { request, refusal, requestError, retryRequest },
+	outgoingMessage,
 	onEdit,
+	onRetry,
 }: OutgoingStatusProps): ReactNode {
 	const { t } = useTranslation();
-	if (!refusal && !requestError)
-		return <PendingIndicator label={t(`assistant.pending.${request?.intent ?? "chat"}`)} />;
+	const { request, refusal, requestError } = outgoingMessage;
+	if (!hasMessageFailed(outgoingMessage))
+		return <PendingIndicator label={t(`assistant.pending.${request.intent}`)} />;
 	return (
 		<Card style={styles.card}>
 			<View style={styles.summary}>
@@ -30,11 +34,11 @@ export function OutgoingStatus({
 					<Icon icon={CircleAlert} color="error" />
 				</IconTile>
 				<View style={styles.text}>
-					<Text role="alert" aria-live="polite" variant="bodyMedium">
+					<AlertText variant="bodyMedium">
 						{refusal
 							? t(`assistant.errors.${refusal}`)
 							: t(`common.requestErrors.${requestError ?? "unknown"}`)}
-					</Text>
+					</AlertText>
 					{refusal && refusal !== "quotaExceeded" && (
 						<Text variant="caption" color="textSecondary">
 							{t("assistant.notCounted")}
@@ -44,7 +48,7 @@ export function OutgoingStatus({
 			</View>
 			<ButtonPair
 				secondary={{ label: t("assistant.editMessage"), onPress: onEdit }}
-				primary={{ label: t("common.retry"), onPress: retryRequest }}
+				primary={{ label: t("common.retry"), onPress: onRetry }}
 			/>
 		</Card>
 	);

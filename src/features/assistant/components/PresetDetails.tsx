@@ -8,9 +8,9 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { PageThumbnail } from "@/components/page/PageThumbnail";
+import { useFocusedPageContent } from "@/components/page/useFocusedPageContent";
 import { Icon } from "@/components/ui/Icon";
 import { usePlan } from "@/stores/accountStore";
-import { useFocusedPageContent } from "../hooks/useFocusedPageContent";
 import type { DetailsProps } from "./detailsProps";
 
 /** The screen margins, the card's padding and the arrow. */

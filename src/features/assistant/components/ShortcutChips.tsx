@@ -2,9 +2,9 @@ import { findMissingTexts } from "@wijha/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useFocusedPageContent } from "@/components/page/useFocusedPageContent";
 import { Chip } from "@/components/ui/Chip";
 import type { PromptProps } from "../conversation";
-import { useFocusedPageContent } from "../hooks/useFocusedPageContent";
 import { ACTION_ICONS } from "./ActionIcon";
 
 /** The follow-up requests that suit the page as it is now. */

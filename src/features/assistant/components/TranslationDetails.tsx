@@ -1,8 +1,8 @@
 import { type ActionPayload, filterApplicableTranslations } from "@wijha/domain";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useFocusedPageContent } from "@/components/page/useFocusedPageContent";
 import { Button } from "@/components/ui/Button";
-import { useFocusedPageContent } from "../hooks/useFocusedPageContent";
 import { Caption } from "./Caption";
 import { DetailList } from "./DetailList";
 import { TranslationRow } from "./TranslationRow";

@@ -5,9 +5,9 @@ import {
 	getActionEdits,
 } from "@wijha/domain";
 import { useEffect, useState } from "react";
+import { useFocusedPageContent } from "@/components/page/useFocusedPageContent";
 import { useSubmitEdits } from "@/components/page/useSubmitEdits";
 import { STATE_TIMING } from "@/theme";
-import { useFocusedPageContent } from "./useFocusedPageContent";
 
 export interface ActionOptions {
 	action: AssistantAction;

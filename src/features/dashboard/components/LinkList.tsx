@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { getBlockStatus } from "@/components/page/blockStatus";
 import { useCurrentMinute } from "@/components/page/useCurrentMinute";
+import { useFocusedPageContent } from "@/components/page/useFocusedPageContent";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
@@ -18,7 +19,7 @@ const MAX_ROW_COUNT = 10;
 export function LinkList({ linkClicks }: { linkClicks: AnalyticsReport["links"] }): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const content = usePageStore((state) => state.content);
+	const content = useFocusedPageContent();
 	const rejectedDocumentIds = usePageStore((state) => state.rejectedDocumentIds);
 	const editingLanguage = useSettingsStore((settings) => settings.editingLanguage);
 	const now = useCurrentMinute();

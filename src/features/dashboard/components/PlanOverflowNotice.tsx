@@ -1,32 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
-import { COUNTED_LIMITS, findPlanOverflow, resolvePageTheme } from "@wijha/domain";
-import { isEqual } from "es-toolkit";
+import { COUNTED_LIMITS, findPlanOverflow, hasCustomThemeFields, PLAN_LIMITS } from "@wijha/domain";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { usePageTheme } from "@/components/page/usePageTheme";
+import { useFocusedPageContent } from "@/components/page/useFocusedPageContent";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useAccountStore, usePlan } from "@/stores/accountStore";
-import { usePageStore } from "@/stores/pageStore";
 
 /** After a downgrade, names what the plan hides from visitors. */
 export function PlanOverflowNotice(): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const content = usePageStore((state) => state.content);
-	const publicTheme = usePageTheme();
+	const content = useFocusedPageContent();
 	const plan = usePlan();
 	// usePlan returns "free" until the user document has loaded.
 	const isPlanKnown = useAccountStore(({ user }) => user !== null);
 
 	const overflow = findPlanOverflow(content, plan);
 	const exceededLimits = COUNTED_LIMITS.filter((limit) => overflow[limit].size > 0);
-	const isThemeHidden = !isEqual(publicTheme, resolvePageTheme(content.page));
+	const isThemeHidden = !PLAN_LIMITS[plan].customTheme && hasCustomThemeFields(content.page);
 	if (!isPlanKnown || (exceededLimits.length === 0 && !isThemeHidden)) return null;
 
 	return (

@@ -11,6 +11,7 @@ import { createThemedStyles, DirectionScope, RADII, SIZES } from "@/theme";
 import type { ColorFieldName } from "../customTheme";
 import { parseHexColor } from "../parseHexColor";
 import { MiniPreview } from "./MiniPreview";
+import { ScreenReaderSliders } from "./ScreenReaderSliders";
 
 /** The approximate height of the header, hue slider, field with its error, and footer. */
 const CONTROLS_HEIGHT = 400;
@@ -81,30 +82,31 @@ export function ColorSheet({
 				language={language}
 				height={freeHeight * 0.62}
 			/>
-			{/* The picker positions its thumbs by the device's direction, whatever the direction of its parent. */}
-			<DirectionScope direction={I18nManager.isRTL ? "rtl" : "ltr"}>
-				<ColorPicker
-					value={pickerValue}
-					onChangeJS={handleDrag}
-					onCompleteJS={({ hex }) => setPickerValue(hex)}
-					colorAnnouncementFormat="hex"
-					thumbShape="circle"
-					thumbSize={36}
-					sliderThickness={SIZES.touchTarget}
-					boundedThumb
-					style={styles.picker}
-				>
-					<Panel1
-						accessibilityLabel={t("theme.colors.shade")}
-						accessibilityHint={t("theme.colors.shadeHint")}
-						style={{ height: Math.round(freeHeight * 0.38), borderRadius: RADII.control }}
-					/>
-					<HueSlider
-						accessibilityLabel={t("theme.colors.hue")}
-						style={{ borderRadius: RADII.control }}
-					/>
-				</ColorPicker>
-			</DirectionScope>
+			<View>
+				<ScreenReaderSliders
+					color={color}
+					onChange={(hex) => handleChangeText(hex.toUpperCase())}
+				/>
+				{/* The picker positions its thumbs by the device's direction, whatever the direction of its parent. */}
+				<DirectionScope aria-hidden direction={I18nManager.isRTL ? "rtl" : "ltr"}>
+					<ColorPicker
+						value={pickerValue}
+						onChangeJS={handleDrag}
+						onCompleteJS={({ hex }) => setPickerValue(hex)}
+						enableColorAnnouncements={false}
+						thumbShape="circle"
+						thumbSize={36}
+						sliderThickness={SIZES.touchTarget}
+						boundedThumb
+						style={styles.picker}
+					>
+						<Panel1
+							style={{ height: Math.round(freeHeight * 0.38), borderRadius: RADII.control }}
+						/>
+						<HueSlider style={{ borderRadius: RADII.control }} />
+					</ColorPicker>
+				</DirectionScope>
+			</View>
 			<TextField
 				label={t("theme.colors.hex")}
 				value={input}

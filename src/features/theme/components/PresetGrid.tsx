@@ -2,6 +2,7 @@ import { BUTTON_RADII, THEME_PRESET_IDS, THEME_PRESETS, type ThemePresetId } fro
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { SkeletonBlock } from "@/components/ui/Skeleton";
 import { useSettingsStore } from "@/stores/settingsStore";
 import { RADII } from "@/theme";
 import { TileOption } from "./TileOption";
@@ -40,6 +41,18 @@ export function PresetGrid({ selectedId, onSelect }: PresetGridProps): ReactNode
 					</TileOption>
 				);
 			})}
+		</View>
+	);
+}
+
+export function PresetGridSkeleton(): ReactNode {
+	return (
+		<View style={styles.grid}>
+			{THEME_PRESET_IDS.map((themeId) => (
+				<View key={themeId} style={styles.option}>
+					<SkeletonBlock height={104} borderRadius={RADII.control} />
+				</View>
+			))}
 		</View>
 	);
 }

@@ -6,7 +6,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
-import { createThemedStyles, SIZES } from "@/theme";
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, SIZES } from "@/theme";
 import type { ThemeEditor } from "../hooks/useThemeEditor";
 
 /** Says that the previewed colours and fonts are not saved. It opens Plans, and saves them once the plan allows. */
@@ -24,7 +24,7 @@ export function TrialBar({
 				aria-live="polite"
 				variant="captionMedium"
 				color="accent"
-				maxFontSizeMultiplier={1.3}
+				maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
 				style={styles.message}
 			>
 				{t(canCustomize ? "theme.trial.unlocked" : "theme.trial.locked")}

@@ -2,6 +2,7 @@ import {
 	type ButtonStyle,
 	createPageFieldsEdit,
 	getPresetFields,
+	hasCustomThemeFields,
 	type PageContent,
 	type PageTheme,
 	PLAN_LIMITS,
@@ -13,12 +14,7 @@ import { useState } from "react";
 import { usePublicContent } from "@/components/page/usePublicContent";
 import { useSubmitEdits } from "@/components/page/useSubmitEdits";
 import { usePlan } from "@/stores/accountStore";
-import {
-	type CustomFields,
-	type CustomValues,
-	getCustomFields,
-	hasCustomFields,
-} from "../customTheme";
+import { type CustomFields, type CustomValues, getCustomFields } from "../customTheme";
 
 export interface ThemeEditor {
 	/** The public content, with trialFields applied. */
@@ -51,7 +47,7 @@ export function useThemeEditor(): ThemeEditor {
 	}
 
 	function selectPreset(themeId: ThemePresetId): void {
-		if (hasCustomFields(savedContent.page)) {
+		if (hasCustomThemeFields(savedContent.page)) {
 			setReplacedFields({
 				themeId: page.themeId,
 				buttonStyle: page.buttonStyle,
@@ -70,7 +66,7 @@ export function useThemeEditor(): ThemeEditor {
 	function selectCustomValues(values: CustomValues): void {
 		const fields = getCustomFields({ ...theme, ...values }, page.themeId);
 		if (canCustomize) saveFields(fields);
-		setTrialFields(!canCustomize && hasCustomFields(fields) ? fields : undefined);
+		setTrialFields(!canCustomize && hasCustomThemeFields(fields) ? fields : undefined);
 		setReplacedFields(undefined);
 	}
 

@@ -4,7 +4,7 @@ import { noop } from "es-toolkit";
 import { useSyncExternalStore } from "react";
 import { usePageStore } from "@/stores/pageStore";
 
-/** Follows the page only while the tab is focused, so typing in another tab does not re-evaluate every card. */
+/** Follows the page only while the screen is focused, so an edit does not re-render the hidden tabs. */
 export function useFocusedPageContent(): PageContent {
 	const isFocused = useIsFocused();
 	return useSyncExternalStore(
