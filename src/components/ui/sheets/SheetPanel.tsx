@@ -10,7 +10,7 @@ import {
 	type ViewProps,
 } from "react-native";
 import Animated, { FadeIn, FadeOut, SlideOutDown } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, EXIT_DURATION_MS, RADII, STATE_TIMING } from "@/theme";
 import { DeferredFocusContext, type TextInputRef } from "../TextInput";
 import { useIsSheetCovered } from "./SheetProvider";
@@ -97,12 +97,18 @@ export function SheetPanel({
 					handleComponent={SheetHandle}
 				>
 					<DeferredFocusContext value={isFocusDeferred ? deferredFocusRef : null}>
-						{children}
+						{height === "full" ? <FullHeightContent>{children}</FullHeightContent> : children}
 					</DeferredFocusContext>
 				</BottomSheet>
 			</Animated.View>
 		</View>
 	);
+}
+
+/** The library sets the content's height only after the first layout, in which an unbounded list would mount every row. */
+function FullHeightContent({ children }: { children: ReactNode }): ReactNode {
+	const windowHeight = useSafeAreaFrame().height;
+	return <View style={{ flex: 1, maxHeight: windowHeight }}>{children}</View>;
 }
 
 // The library's own background and handle carry English accessibility labels.
