@@ -1,6 +1,4 @@
-declare function CanvasKitInit(): Promise<{
-	GetWebGLContext(canvas: HTMLCanvasElement, options?: object): number;
-}>;
+declare function CanvasKitInit(): Promise<unknown>;
 
 /** Loads Skia's WebAssembly build from dev/public. Skia's own LoadSkiaWeb breaks the iOS bundle. */
 export async function loadCanvasKit(): Promise<void> {
@@ -13,10 +11,5 @@ export async function loadCanvasKit(): Promise<void> {
 			}),
 		);
 	});
-	const canvasKit = await CanvasKitInit();
-	const createWebGlContext = canvasKit.GetWebGLContext;
-	// view-shot copies a canvas after its frame was presented, when WebGL has by default cleared it.
-	canvasKit.GetWebGLContext = (canvas, options) =>
-		createWebGlContext(canvas, { ...options, preserveDrawingBuffer: 1 });
-	Object.assign(globalThis, { CanvasKit: canvasKit });
+	Object.assign(globalThis, { CanvasKit: await CanvasKitInit() });
 }

@@ -5,6 +5,7 @@ export function mockPageController() {
 	const controller = {
 		...IN_MEMORY_PAGE_CONTROLLER,
 		resumeSync: jest.fn(),
+		recordPublication: jest.fn(),
 		retryRejectedEdit: jest.fn(),
 		discardRejectedEdit: jest.fn(),
 		addGuestDraft: jest.fn(),

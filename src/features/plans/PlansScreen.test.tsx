@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { createTestContent, createTestLinks, createTestUser } from "@wijha/domain/test";
+import { noop } from "es-toolkit";
 import { useAccountStore } from "@/stores/accountStore";
 import { createTestBillingService, TEST_RECEIPT } from "@/test/billingService";
 import { renderScreen } from "@/test/renderScreen";
@@ -86,8 +87,14 @@ describe("PlansScreen", () => {
 	});
 
 	it("shows a skeleton for each price while products load", async () => {
-		await renderPlans({ billing: { getProducts: createPendingPromise } });
+		let resolveProducts = noop;
+		const products = new Promise((resolve) => {
+			resolveProducts = resolve;
+		});
+		await renderPlans({ billing: { getProducts: () => products } });
 		expect(screen.getAllByRole("progressbar")).toHaveLength(2);
+		// A pending request's timeout would keep the Jest process alive.
+		await act(() => resolveProducts([]));
 	});
 
 	it("purchases with the user's appAccountToken", async () => {
