@@ -11,6 +11,7 @@ import { useSettingsStore } from "@/stores/settingsStore";
 import { createThemedStyles, LIGHT_THEME, RADII } from "@/theme";
 import { Artwork } from "../artwork/Artwork";
 import type { ArtworkSubject } from "../artwork/artworkSubject";
+import { fitText } from "../artwork/fitText";
 import { EXPORT_FORMATS, type ExportFormatId } from "../exportFormats";
 
 const MIN_HEIGHT = 160;
@@ -75,12 +76,18 @@ function QrCard({ subject, width }: { subject: ArtworkSubject; width: number }):
 	const styles = useStyles();
 	const { theme } = usePageDesign();
 	const language = useSettingsStore((settings) => settings.appLanguage);
+	const pageName = resolvePageName(subject.page, language, subject.handle);
+	const { fontSize } = fitText(pageName.text, {
+		width: width - 4 * QR_CARD_PADDING,
+		minFontSize: 13,
+		maxFontSize: 19,
+	});
 	return (
 		<View style={[styles.qrCard, { width, height: width + QR_CARD_NAME_HEIGHT }]}>
 			<QrCode value={subject.qrUrl} color={theme.accentColor} size={width - 2 * QR_CARD_PADDING} />
 			<PageDesignText
-				{...resolvePageName(subject.page, language, subject.handle)}
-				fontSize={19}
+				{...pageName}
+				fontSize={fontSize}
 				color={LIGHT_THEME.colors.textPrimary}
 				align="center"
 				numberOfLines={1}
