@@ -2,7 +2,8 @@ import { expect, type Route } from "@playwright/test";
 import { getPageRef } from "../../functions/src/lib/references";
 import { openAppSignedIn, openTab, pressButton } from "../e2e/support/app";
 import { createOwner, createUniqueHandle, dependencies } from "../e2e/support/backend";
-import { CAFE_CONTENT, createCafeWithStatistics } from "./support/cafeWithStatistics";
+import { selectRadio } from "../e2e/support/sharing";
+import { CAFE_CONTENT, createCafeWithStatistics } from "./support/cafeContent";
 import { defineScreenshotFlow } from "./support/screenshotFlow";
 
 defineScreenshotFlow("analytics with visits", async ({ page, t, captureScreen }) => {
@@ -19,7 +20,7 @@ defineScreenshotFlow("analytics with visits", async ({ page, t, captureScreen })
 
 	await pressButton(page, t("common.retry"));
 	for (const rangeDays of [7, 365, 30]) {
-		await page.getByRole("radio", { name: t("analytics.rangeDays", { count: rangeDays }) }).click();
+		await selectRadio(page, t("analytics.rangeDays", { count: rangeDays }));
 		await expect(page.getByRole("button", { name: t("analytics.export.action") })).toBeEnabled();
 		await captureScreen(`analytics-${rangeDays}-days`);
 	}
@@ -38,6 +39,7 @@ defineScreenshotFlow("analytics with visits", async ({ page, t, captureScreen })
 
 defineScreenshotFlow("analytics without visits", async ({ page, t, captureScreen }) => {
 	const owner = await createOwner({
+		plan: "pro",
 		content: CAFE_CONTENT,
 		handle: createUniqueHandle(),
 		status: "draft",
@@ -50,6 +52,18 @@ defineScreenshotFlow("analytics without visits", async ({ page, t, captureScreen
 	await getPageRef(dependencies.firestore, owner.uid).update({ status: "published" });
 	await expect(page.getByText(t("analytics.empty.published"))).toBeVisible();
 	await captureScreen("analytics-empty");
+
+	await page.route("**/getAnalytics", (route) =>
+		route.fulfill({ json: { result: { ok: false, error: "rangeLocked" } } }),
+	);
+	await selectRadio(page, t("analytics.rangeDays", { count: 30 }));
+	await expect(page.getByText(t("analytics.locked.title"))).toBeVisible();
+	await captureScreen("analytics-range-refused");
+
+	await page.context().setOffline(true);
+	await selectRadio(page, t("analytics.rangeDays", { count: 365 }));
+	await expect(page.getByRole("heading", { name: t("common.needsConnection") })).toBeVisible();
+	await captureScreen("analytics-needs-connection");
 });
 
 defineScreenshotFlow("analytics of a guest", async ({ page, t, captureScreen }) => {

@@ -7,6 +7,7 @@ import {
 } from "@wijha/domain/test";
 import { openAppSignedIn, openTab, pressButton } from "../e2e/support/app";
 import { createOwner } from "../e2e/support/backend";
+import { fillField } from "../e2e/support/fields";
 import { defineScreenshotFlow } from "./support/screenshotFlow";
 
 const ASK_URL_PATTERN = "**/askAssistant";
@@ -109,4 +110,37 @@ defineScreenshotFlow("assistant history", async ({ page, t, captureScreen }) => 
 	await openTab(page, t("common.tabs.Assistant"));
 	await page.getByRole("heading", { name: t("common.loadFailed") }).waitFor();
 	await captureScreen("assistant-load-failed");
+});
+
+defineScreenshotFlow("assistant for a guest", async ({ page, t, captureScreen }) => {
+	await page.goto("/");
+	await pressButton(page, t("auth.welcome.tryAsGuest"));
+	await openTab(page, t("common.tabs.Assistant"));
+	await pressButton(page, t("assistant.starters.cafe.label"));
+	await pressButton(page, t("assistant.consent.accept"));
+
+	const linkCard = page.getByRole("group", { name: t("assistant.actions.addLink") }).first();
+	await linkCard.getByRole("button", { name: t("assistant.card.apply") }).click();
+	await pressButton(page, t("assistant.card.addAddress.address"));
+	await expect(page.getByRole("dialog").getByRole("textbox").first()).toBeFocused();
+	await captureScreen("assistant-add-address");
+	await page.keyboard.insertText("Al Olaya, Riyadh");
+	await pressButton(page, t("common.done"));
+	await openTab(page, t("common.tabs.Assistant"));
+	await expect(linkCard).not.toContainText(t("assistant.card.addAddress.address"));
+	await scrollToTop(linkCard);
+	await captureScreen("assistant-address-added");
+
+	await page.route("**/askAssistantAsGuest", (route) => route.abort(), { times: 1 });
+	await pressButton(page, t("assistant.shortcuts.applyPreset"));
+	await page.getByRole("alert").waitFor();
+	await fillField(page, t("assistant.composer.label"), "Instagram @dallah.coffee");
+	await pressButton(page, t("assistant.composer.send"));
+	await page.getByText(t("assistant.remainingUses", { remainingUses: 1, totalUses: 3 })).waitFor();
+	await page.getByRole("alert").scrollIntoViewIfNeeded();
+	await captureScreen("assistant-earlier-failure");
+
+	await pressButton(page, t("common.retry"));
+	await page.getByText(t("assistant.limit.guest")).waitFor();
+	await captureScreen("assistant-guest-limit");
 });

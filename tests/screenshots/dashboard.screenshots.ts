@@ -3,7 +3,7 @@ import { writePageContent } from "../../dev/seed/createAccount";
 import { getPageRef, getUserRef } from "../../functions/src/lib/references";
 import { openAppSignedIn, openTab, pressButton } from "../e2e/support/app";
 import { createOwner, createUniqueHandle, dependencies } from "../e2e/support/backend";
-import { CAFE_CONTENT, createCafeWithStatistics } from "./support/cafeWithStatistics";
+import { CAFE_CONTENT, createCafeWithStatistics } from "./support/cafeContent";
 import { defineScreenshotFlow } from "./support/screenshotFlow";
 
 const { firestore } = dependencies;
@@ -54,6 +54,11 @@ defineScreenshotFlow("dashboard of a published page", async ({ page, t, captureS
 
 	await page.getByText(t("dashboard.links.title")).evaluate((label) => label.scrollIntoView());
 	await captureScreen("dashboard-links");
+	await pressButton(page, /^(Order on WhatsApp|اطلب عبر واتساب)/);
+	await expect(page.getByRole("dialog").getByRole("textbox").first()).toHaveValue(/5678/);
+	await captureScreen("dashboard-opened-link");
+	await pressButton(page, t("common.close"));
+	await openTab(page, t("common.tabs.Dashboard"));
 
 	await getPageRef(firestore, owner.uid).update({ accentColor: "#14549C" });
 	await getUserRef(firestore, owner.uid).update({ plan: "free" });
@@ -81,4 +86,12 @@ defineScreenshotFlow("dashboard of a guest", async ({ page, t, captureScreen }) 
 	await pressButton(page, t("auth.welcome.tryAsGuest"));
 	await openTab(page, t("common.tabs.Dashboard"));
 	await captureScreen("dashboard-guest");
+
+	for (const stepName of ["name", "content"] as const) {
+		await pressButton(page, new RegExp(`^${t(`dashboard.checklist.${stepName}.title`)}`));
+		await expect(page.getByRole("dialog")).toBeVisible();
+		await captureScreen(`dashboard-step-${stepName}`);
+		await pressButton(page, t("common.close"));
+		await openTab(page, t("common.tabs.Dashboard"));
+	}
 });

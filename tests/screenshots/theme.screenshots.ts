@@ -25,7 +25,12 @@ defineScreenshotFlow("theme on Pro", async ({ page, language, t, captureScreen }
 	}
 
 	await pressButton(page, new RegExp(`^${t("theme.colors.accentColor")}`));
-	await page.getByLabel(t("theme.colors.hex")).fill("1f6f8b");
+	await page.getByLabel(t("theme.colors.hex")).hover();
+	// The picker covers the screen reader's slider, so it receives this click.
+	await page.getByRole("slider", { name: t("theme.colors.channels.hue") }).click({ force: true });
+	await expect(page.getByLabel(t("theme.colors.hex"))).not.toHaveValue(
+		THEME_PRESETS.coffee.accentColor,
+	);
 	await captureScreen("theme-color-picker");
 	await page.getByLabel(t("theme.colors.hex")).fill("teal");
 	await pressButton(page, t("theme.colors.submit"));
