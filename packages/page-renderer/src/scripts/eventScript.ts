@@ -3,6 +3,7 @@ const VIEW_SESSION_MS = 30 * 60 * 1000;
 /**
  * Reports the view and each tap by beacon, so that navigation never waits for the server.
  * The server counts each id once, so reusing the view's id makes one view of a 30-minute session.
+ * Reading storage blocks the main thread, so the view is sent after the page has loaded.
  * Blocked storage throws, and each load is then a new view. `crypto.randomUUID` would need https.
  */
 export const EVENT_SCRIPT = `
@@ -44,5 +45,5 @@ export const EVENT_SCRIPT = `
 
 	document.addEventListener("click", handleClick);
 	document.addEventListener("auxclick", handleClick);
-	setTimeout(() => sendEvent("view", getViewId()));
+	addEventListener("load", () => setTimeout(() => sendEvent("view", getViewId())));
 `;
