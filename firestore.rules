@@ -132,7 +132,7 @@ service cloud.firestore {
 				&& isOptionalMatch(page.bgColor, '#[0-9A-F]{6}')
 				&& isOptionalMatch(page.accentColor, '#[0-9A-F]{6}')
 				&& page.buttonStyle.matches('rounded|pill|square')
-				&& isOptionalMatch(page.fontAr, 'tajawal|cairo|el-messiri|readex-pro|alexandria|changa|reem-kufi')
+				&& isOptionalMatch(page.fontAr, 'tajawal|cairo|el-messiri|readex-pro|alexandria|reem-kufi')
 				&& isOptionalMatch(page.fontEn, 'geist|dm-sans|fraunces|space-grotesk|outfit|sora|lora')
 				&& page.hideBadge is bool;
 		}

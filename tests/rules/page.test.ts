@@ -34,7 +34,7 @@ const BIO = { ar: "قهوة", en: "Coffee" };
 const CUSTOM_THEME_FIELDS = [
 	{ bgColor: "#102030" },
 	{ accentColor: "#102030" },
-	{ fontAr: "changa" },
+	{ fontAr: "alexandria" },
 	{ fontEn: "lora" },
 ];
 

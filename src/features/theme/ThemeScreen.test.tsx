@@ -104,8 +104,8 @@ describe("colours and fonts on Starter", () => {
 describe("a paid font on Free", () => {
 	it("shows in the mini preview, in its own language", async () => {
 		await renderScreen(ThemeScreen, { content: createTestContent({ blocks: [createTestLink()] }) });
-		await selectFont("Changa");
-		expect(queryMiniPreviewText("رابط 1")).toHaveStyle({ fontFamily: "page-changa-bold" });
+		await selectFont("Alexandria");
+		expect(queryMiniPreviewText("رابط 1")).toHaveStyle({ fontFamily: "page-alexandria-bold" });
 	});
 
 	it("is not saved", async () => {

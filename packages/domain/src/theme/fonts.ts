@@ -4,7 +4,6 @@ export const ARABIC_FONT_IDS = [
 	"el-messiri",
 	"readex-pro",
 	"alexandria",
-	"changa",
 	"reem-kufi",
 ] as const;
 export const LATIN_FONT_IDS = [
@@ -31,7 +30,6 @@ export const FONT_NAMES: Record<FontId, string> = {
 	"el-messiri": "El Messiri",
 	"readex-pro": "Readex Pro",
 	alexandria: "Alexandria",
-	changa: "Changa",
 	"reem-kufi": "Reem Kufi",
 	geist: "Geist",
 	"dm-sans": "DM Sans",

@@ -98,7 +98,7 @@ export const THEME_PRESETS: Record<ThemePresetId, ThemePreset> = {
 		bgColor: "#FFF4D9",
 		accentColor: "#B23C0B",
 		buttonStyle: "pill",
-		fontAr: "changa",
+		fontAr: "cairo",
 		fontEn: "outfit",
 	},
 	lavender: {
@@ -130,7 +130,7 @@ export const THEME_PRESETS: Record<ThemePresetId, ThemePreset> = {
 		bgColor: "#151515",
 		accentColor: "#FF7A4D",
 		buttonStyle: "square",
-		fontAr: "changa",
+		fontAr: "alexandria",
 		fontEn: "sora",
 	},
 };

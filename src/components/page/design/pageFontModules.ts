@@ -2,8 +2,6 @@ import { Alexandria_400Regular } from "@expo-google-fonts/alexandria/400Regular"
 import { Alexandria_700Bold } from "@expo-google-fonts/alexandria/700Bold";
 import { Cairo_400Regular } from "@expo-google-fonts/cairo/400Regular";
 import { Cairo_700Bold } from "@expo-google-fonts/cairo/700Bold";
-import { Changa_400Regular } from "@expo-google-fonts/changa/400Regular";
-import { Changa_700Bold } from "@expo-google-fonts/changa/700Bold";
 import { DMSans_400Regular } from "@expo-google-fonts/dm-sans/400Regular";
 import { DMSans_700Bold } from "@expo-google-fonts/dm-sans/700Bold";
 import { ElMessiri_400Regular } from "@expo-google-fonts/el-messiri/400Regular";
@@ -35,7 +33,6 @@ export const PAGE_FONT_MODULES: Record<FontId, Record<PageFontWeight, number>> =
 	"el-messiri": { regular: ElMessiri_400Regular, bold: ElMessiri_700Bold },
 	"readex-pro": { regular: ReadexPro_400Regular, bold: ReadexPro_700Bold },
 	alexandria: { regular: Alexandria_400Regular, bold: Alexandria_700Bold },
-	changa: { regular: Changa_400Regular, bold: Changa_700Bold },
 	"reem-kufi": { regular: ReemKufi_400Regular, bold: ReemKufi_700Bold },
 	geist: { regular: Geist_400Regular, bold: Geist_700Bold },
 	"dm-sans": { regular: DMSans_400Regular, bold: DMSans_700Bold },
