@@ -3,6 +3,7 @@ import { APP_PREVIEW_URL } from "./dev/environment";
 import { CHROMIUM_LAUNCH_OPTIONS } from "./dev/scripts/chromium";
 
 export default defineConfig({
+	globalSetup: "./tests/e2e/support/waitForAppBundle.ts",
 	fullyParallel: true,
 	forbidOnly: true,
 	workers: 2,

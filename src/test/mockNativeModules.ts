@@ -30,3 +30,11 @@ const logWarning = console.warn;
 console.warn = (message, ...details) => {
 	if (!BOTTOM_SHEET_WARNING_PATTERN.test(message)) logWarning(message, ...details);
 };
+
+// FlashList marks itself loaded one frame after its layout, which no test can wrap in `act`.
+const logError = console.error;
+console.error = (message, ...details) => {
+	const isFlashListLoad =
+		/not wrapped in act/.test(message) && details[0] === "ForwardRef(FlashList)";
+	if (!isFlashListLoad) logError(message, ...details);
+};
