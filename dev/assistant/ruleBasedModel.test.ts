@@ -37,7 +37,7 @@ describe("the rule-based model", () => {
 		expect(hasArabicLetters(messages[1]?.text ?? "")).toBe(true);
 	});
 
-	it("suggests only what the page lacks", async () => {
+	it("omits suggestions that the page already has", async () => {
 		const { actions } = await askModel(model, { text: "I run a cafe", content: CONTENT });
 
 		expect(actions).toMatchObject([
@@ -70,7 +70,7 @@ describe("the rule-based model", () => {
 		expect(actions).toMatchObject([{ payload: expectedPayload }]);
 	});
 
-	it("says what it can do when no rule matches", async () => {
+	it("returns the help text and no actions when no rule matches", async () => {
 		const { messages } = await askModel(model, { text: "What is the weather?" });
 
 		expect(messages[1]).toMatchObject({

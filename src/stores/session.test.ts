@@ -77,7 +77,7 @@ function getBio(): string {
 	return usePageStore.getState().content.page.bio.en;
 }
 
-describe("starting", () => {
+describe("starting a session", () => {
 	it("is signed out on a fresh install", async () => {
 		await installApp();
 
@@ -139,7 +139,7 @@ describe("starting", () => {
 	});
 });
 
-describe("leaving", () => {
+describe("ending a session", () => {
 	it("keeps the draft when the guest returns to Welcome", async () => {
 		await installApp();
 		enterGuestMode();
@@ -198,7 +198,7 @@ describe("leaving", () => {
 });
 
 describe("device events", () => {
-	it("sends edits at once when the app goes to the background", async () => {
+	it("sends edits immediately when the app goes to the background", async () => {
 		const { server } = await installSignedInApp();
 		dispatchEdits([createBioEdit("Coffee")]);
 
@@ -208,7 +208,7 @@ describe("device events", () => {
 		expect(server.page.content.page.bio.en).toBe("Coffee");
 	});
 
-	it("holds edits while disconnected and sends them on reconnection", async () => {
+	it("queues edits while disconnected and sends them on reconnection", async () => {
 		await installSignedInApp();
 		const [emitNetInfo] = NetInfo.addEventListener.mock.lastCall;
 		emitNetInfo({ isConnected: false });

@@ -117,7 +117,7 @@ describe("commitBatch", () => {
 		expect(await commitBatch("phone", 1, edits)).toBe(1);
 	});
 
-	it("forgets the least recent of 20 devices to admit another", async () => {
+	it("evicts the lowest of 20 sequence numbers for a new deviceId", async () => {
 		const { uid, commitBatch } = await createRepository();
 		const entries = range(20).map((index) => [crypto.randomUUID(), Date.UTC(2027, 0, index + 1)]);
 		const [deviceId, sequenceNumber] = [crypto.randomUUID(), Date.UTC(2027, 1, 1)];
@@ -139,10 +139,10 @@ describe("subscribeToPage", () => {
 		const { commitBatch, collectSnapshots } = await createRepository();
 		const snapshots = collectSnapshots(5);
 
-		for (const number of range(1, 6)) {
-			await commitBatch("phone", number, [
-				createBlockEdit(createTestLink({ id: `link-${number}` })),
-				createMenuItemEdit(createTestItem({ id: `item-${number}` })),
+		for (const sequenceNumber of range(1, 6)) {
+			await commitBatch("phone", sequenceNumber, [
+				createBlockEdit(createTestLink({ id: `link-${sequenceNumber}` })),
+				createMenuItemEdit(createTestItem({ id: `item-${sequenceNumber}` })),
 			]);
 		}
 

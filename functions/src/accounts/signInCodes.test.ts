@@ -8,7 +8,7 @@ jest.mock("firebase-functions/logger");
 
 const EMAIL = "owner@example.com";
 const UNKNOWN_EMAIL = "nobody@example.com";
-// Codes are digits, so this is never the right one.
+// An issued code contains only digits, so WRONG_CODE never matches one.
 const WRONG_CODE = "xxxxxx";
 const EXPIRED = { ok: false, error: "expiredCode" };
 
@@ -40,16 +40,19 @@ describe("sendSignInCode", () => {
 	it.each([
 		["en", /^Your Wijha code: \d{6}$/],
 		["ar", /^رمز الدخول إلى وِجهة: \d{6}$/],
-	])("emails a six-digit code in %s to the cleaned address", async (language, expectedSubject) => {
-		const { requestCode, getLastMessage } = await createCodeServer();
+	])(
+		"emails a six-digit code in %s to the normalized address",
+		async (language, expectedSubject) => {
+			const { requestCode, getLastMessage } = await createCodeServer();
 
-		await requestCode(" Owner@Example.com ", language);
+			await requestCode(" Owner@Example.com ", language);
 
-		expect(getLastMessage()).toMatchObject({
-			to: EMAIL,
-			subject: expect.stringMatching(expectedSubject),
-		});
-	});
+			expect(getLastMessage()).toMatchObject({
+				to: EMAIL,
+				subject: expect.stringMatching(expectedSubject),
+			});
+		},
+	);
 
 	it("stores only digests of the address and the code", async () => {
 		const { requestCode, firestore, uid } = await createCodeServer();
@@ -134,7 +137,7 @@ describe("verifySignInCode", () => {
 		expect(await collectReplies(UNKNOWN_EMAIL)).toEqual(await collectReplies(EMAIL));
 	});
 
-	it("accepts exactly one of 4 simultaneous attempts with the right code", async () => {
+	it("accepts exactly one of 4 simultaneous attempts with the correct code", async () => {
 		const { requestCode, callFunction } = await createCodeServer();
 		const request = { email: EMAIL, code: await requestCode() };
 
@@ -150,20 +153,23 @@ describe("verifySignInCode", () => {
 	it.each([
 		[599, { ok: true }],
 		[600, EXPIRED],
-	])("answers the right code after %i seconds with %j", async (elapsedSeconds, expectedResult) => {
-		const { requestCode, verifyCode, clock } = await createCodeServer();
-		const code = await requestCode();
+	])(
+		"answers the correct code after %i seconds with %j",
+		async (elapsedSeconds, expectedResult) => {
+			const { requestCode, verifyCode, clock } = await createCodeServer();
+			const code = await requestCode();
 
-		clock.now = addSeconds(clock.now, elapsedSeconds);
+			clock.now = addSeconds(clock.now, elapsedSeconds);
 
-		expect(await verifyCode(code)).toMatchObject(expectedResult);
-	});
+			expect(await verifyCode(code)).toMatchObject(expectedResult);
+		},
+	);
 
 	it.each([
 		[4, { ok: true }],
 		[5, EXPIRED],
 	])(
-		"answers the right code after %i wrong attempts with %j",
+		"answers the correct code after %i wrong attempts with %j",
 		async (attemptCount, expectedResult) => {
 			const { requestCode, verifyCode } = await createCodeServer();
 			const code = await requestCode();
@@ -190,7 +196,7 @@ describe("verifySignInCode", () => {
 		expect(await verifyCode(code)).toEqual(EXPIRED);
 	});
 
-	it("removes the password only for the first proof of ownership", async () => {
+	it("returns isPasswordRemoved only for the first code of an unverified address", async () => {
 		const { requestCode, verifyCode } = await createCodeServer({ emailVerified: false });
 
 		const results = await repeatRequest(2, async () => verifyCode(await requestCode()));

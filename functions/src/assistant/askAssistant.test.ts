@@ -104,7 +104,7 @@ describe("askAssistant", () => {
 		expect(await readMessages()).toEqual([]);
 	});
 
-	it("frees the use that a crashed request reserved", async () => {
+	it("ignores an expired quota reservation", async () => {
 		const { sendRequest, firestore, uid, clock } = await setUpOwner({ useCount: 4 });
 		await firestore
 			.doc(`users/${uid}`)

@@ -32,7 +32,7 @@ describe("translateMissingText", () => {
 		]);
 	});
 
-	it("leaves out a translation that exceeds its field's maximum length", async () => {
+	it("omits a translation that exceeds its field's maximum length", async () => {
 		const model = createModel();
 		const translations = [
 			{ id: 0, text: "ع".repeat(61) },
@@ -57,7 +57,7 @@ describe("translateMissingText", () => {
 		expect(actions).toMatchObject([{ payload: { untranslatedCount: failedBatch.length } }]);
 	});
 
-	it("stops after one round of batches when the endpoint is down", async () => {
+	it("stops after 8 concurrent batches return modelUnavailable", async () => {
 		const model = createModel();
 		model.createCompletion.mockResolvedValue({ ok: false, error: "modelUnavailable" });
 

@@ -93,9 +93,9 @@ describe("createAppStoreVerifier", () => {
 	});
 
 	it.each([
-		["does not know the transaction", NOT_FOUND_RESPONSE],
-		["refuses an unreleased app", { status: 401 }],
-	])("asks the sandbox when production %s", async (_description, productionResponse) => {
+		["returns 404 for the transaction", NOT_FOUND_RESPONSE],
+		["returns 401 for an unreleased app", { status: 401 }],
+	])("queries the sandbox when production %s", async (_description, productionResponse) => {
 		const { subscription } = await verifyReceipt(productionResponse, {
 			sandboxResponse: createStatusResponse({ transaction: { environment: "Sandbox" } }),
 		});

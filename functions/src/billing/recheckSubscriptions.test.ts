@@ -12,7 +12,7 @@ async function createSubscribedServer() {
 }
 
 describe("recheckSubscriptions", () => {
-	it("keeps the plan between a renewal and the next check", async () => {
+	it("keeps the plan 1 hour after expiresAt when no check has run", async () => {
 		const server = await createSubscribedServer();
 		server.clock.now = addHours(server.subscription.expiresAt, 1);
 		expect(await server.readPlan()).toBe("pro");
@@ -58,7 +58,7 @@ describe("recheckSubscriptions", () => {
 		},
 	);
 
-	it("does not ask the store about a subscription that is not due", async () => {
+	it("does not query the store for a subscription that is not due", async () => {
 		const server = await createSubscribedServer();
 		await server.runScheduledCheck();
 		expect(server.verifyReceipt).not.toHaveBeenCalled();
@@ -74,7 +74,7 @@ describe("recheckSubscriptions", () => {
 		await expect(server.runScheduledCheck()).resolves.toBeUndefined();
 	});
 
-	it("finds a renewal after the store did not know the receipt once", async () => {
+	it("finds a renewal after verifyReceipt returned null once", async () => {
 		const server = await createSubscribedServer();
 		server.setStoreStatus({ expiresAt: addHours(server.subscription.expiresAt, 30 * 24) });
 		server.verifyReceipt.mockResolvedValueOnce(null);
@@ -85,7 +85,7 @@ describe("recheckSubscriptions", () => {
 		expect(await server.readPlan()).toBe("pro");
 	});
 
-	it("lets a new Starter subscription replace an ended Pro one that the store does not know", async () => {
+	it("lets a new Starter subscription replace an ended Pro one whose receipt is not found", async () => {
 		const server = await createSubscribedServer();
 		server.verifyReceipt.mockResolvedValue(null);
 		server.clock.now = addHours(server.subscription.expiresAt, 72);

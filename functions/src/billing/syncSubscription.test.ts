@@ -27,7 +27,7 @@ describe("verifyPurchase", () => {
 		expect(await readUpdateTimes()).toEqual(expectedUpdateTimes);
 	});
 
-	it("refuses a receipt that the store does not know", async () => {
+	it("refuses a receipt for which verifyReceipt returns null", async () => {
 		const server = await createBillingServer();
 		server.verifyReceipt.mockResolvedValue(null);
 		expect(await server.verifyPurchase()).toEqual({ ok: false, error: "invalidReceipt" });

@@ -165,7 +165,7 @@ describe("media on a page", () => {
 	it.each([
 		["draft", 200],
 		["suspended", 404],
-	])("of status %s is answered with %i", async (status, expectedStatusCode) => {
+	])("with page status %s has HTTP status %i", async (status, expectedStatusCode) => {
 		const { uid, path } = await createOwnerWithImage();
 		await site.firestore.doc(`pages/${uid}`).update({ status });
 		expect((await site.fetchPath(path)).status).toBe(expectedStatusCode);

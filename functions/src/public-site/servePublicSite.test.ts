@@ -78,7 +78,7 @@ describe("a published page", () => {
 		expect(policy).toMatch(/^default-src 'none'; style-src 'sha256-\S+'; script-src 'sha256-\S+';/);
 	});
 
-	it("has a JPEG preview image within WhatsApp's limits", async () => {
+	it("has a 1200 × 630 JPEG preview image under 300 kB", async () => {
 		const image = Buffer.from(await (await site.fetchPath("/cafe/preview.jpg")).arrayBuffer());
 		expect(await sharp(image).metadata()).toMatchObject({
 			format: "jpeg",

@@ -89,7 +89,7 @@ describe.each([
 	],
 	["an invalid element", "wijha/menu/1", '[{"id":"text"}]'],
 ])("a record with %s", (_description, key, text) => {
-	async function createDamagedDevice() {
+	async function createDeviceWithCorruptRecord() {
 		const device = createDevice();
 		await device.openRecord().writeRecord(createMenu(1));
 		device.storage.values.set(key, text);
@@ -97,14 +97,14 @@ describe.each([
 	}
 
 	it("is reported and read as undefined", async () => {
-		const { openRecord, crashReporter } = await createDamagedDevice();
+		const { openRecord, crashReporter } = await createDeviceWithCorruptRecord();
 
 		expect(await openRecord().readRecord()).toBeUndefined();
 		expect(crashReporter.reportError).toHaveBeenCalledTimes(1);
 	});
 
 	it("stays under backup keys after the next write", async () => {
-		const { openRecord, storage } = await createDamagedDevice();
+		const { openRecord, storage } = await createDeviceWithCorruptRecord();
 		const expectedValues = [...storage.values.values()];
 		const record = openRecord();
 
@@ -115,8 +115,8 @@ describe.each([
 		expect(backups.map(([, value]) => value)).toEqual(expectedValues);
 	});
 
-	it("stays in place when the backup cannot be written", async () => {
-		const { openRecord, storage } = await createDamagedDevice();
+	it("stays under its original key when the backup cannot be written", async () => {
+		const { openRecord, storage } = await createDeviceWithCorruptRecord();
 		storage.remainingWriteCount = 0;
 
 		await expect(openRecord().readRecord()).rejects.toThrow("The storage is full");

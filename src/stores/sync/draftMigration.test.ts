@@ -73,7 +73,7 @@ describe("signing in to an empty account", () => {
 		expect(device.files).toEqual(expectedFiles);
 	});
 
-	it("resumes an interrupted upload without a question or a repeated write", async () => {
+	it("resumes an interrupted upload without a prompt or a repeated write", async () => {
 		const blocks = createTestLinks(MAX_BATCH_LENGTH + 1);
 		const { server, device } = await createGuestDevice(createTestContent({ blocks }));
 		const { commitBatch } = device.pageRepository;
@@ -92,7 +92,7 @@ describe("signing in to an empty account", () => {
 		);
 	});
 
-	it("asks about a draft that the guest edited after an interrupted upload", async () => {
+	it("offers a draft that the guest edited after an interrupted upload", async () => {
 		const { server, device } = await createGuestDevice();
 		server.isEditDenied = ({ type }) => type === "updatePage";
 		await signIn(device);

@@ -6,7 +6,7 @@ import { MAX_BATCH_LENGTH } from "./editBatches";
 import { DEBOUNCE_DELAY_MS } from "./syncEngine";
 
 describe("saving", () => {
-	it("shows an edit at once", async () => {
+	it("shows an edit immediately", async () => {
 		const { page } = await startSyncedDevice();
 
 		page.dispatchEdits([createBioEdit("Coffee")]);
@@ -87,7 +87,7 @@ describe("flushEdits", () => {
 		expect(await isSaved).toBe(true);
 	});
 
-	it("resolves to false at once while offline", async () => {
+	it("resolves to false immediately while offline", async () => {
 		const { page, device } = await startSyncedDevice();
 		device.setOnline(false);
 		page.dispatchEdits([createBioEdit("Coffee")]);
@@ -129,7 +129,7 @@ describe("faults", () => {
 		expect(server.page.content.page.bio.en).toBe("Coffee");
 	});
 
-	it("reports offline during a server outage and recovers by itself", async () => {
+	it("reports offline during a server outage and recovers automatically", async () => {
 		const { page, device } = await startSyncedDevice();
 		device.network.fault = "requestLost";
 		page.dispatchEdits([createBioEdit("Coffee")]);

@@ -50,7 +50,7 @@ describe("a batch with one denied edit", () => {
 		expect(server.page.content.blocks).toContainEqual(deniedLink);
 	});
 
-	it("retries by itself when the plan changes", async () => {
+	it("retries automatically when the plan changes", async () => {
 		const { server } = await syncDeniedBatch();
 		server.isEditDenied = () => false;
 

@@ -31,7 +31,7 @@ describe("the first load on a device", () => {
 		expect(page.getPageState().loadStatus).toBe("loading");
 	});
 
-	it("recovers without a retry", async () => {
+	it("recovers automatically when the network fault ends", async () => {
 		const { device, page } = await startUnreachableDevice();
 
 		device.network.fault = "none";

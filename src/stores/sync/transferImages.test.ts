@@ -186,7 +186,7 @@ describe("a refused photo", () => {
 		expect(server.page.content.menuItems).toEqual([{ ...item, photoUrl: "memory://menuPhoto/1" }]);
 	});
 
-	it("is discarded without the item's text", async () => {
+	it("is omitted from the saved item after a discard", async () => {
 		const { server, page } = await syncRefusedPhoto();
 
 		page.discardRejectedEdit(item.id);

@@ -95,7 +95,7 @@ describe("links", () => {
 		);
 	});
 
-	it("drops half an emoji from a WhatsApp message instead of failing", () => {
+	it("removes a lone surrogate from a WhatsApp message", () => {
 		const link = createTestLink({
 			linkKind: "whatsapp",
 			target: "+966512345678",
