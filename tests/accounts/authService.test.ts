@@ -27,7 +27,10 @@ it("sends a verification email for a new account", async () => {
 	await createAuthService(createEmulatorAuth()).createAccount(email, "long enough", "ar");
 
 	const expectedEmail = expect.objectContaining({ email, requestType: "VERIFY_EMAIL" });
-	await retry(async () => expect(await listEmulatorEmails()).toContainEqual(expectedEmail), 100);
+	await retry(async () => expect(await listEmulatorEmails()).toContainEqual(expectedEmail), {
+		retries: 100,
+		delay: 100,
+	});
 });
 
 it("rejects a request that has no response after 15 seconds", async () => {

@@ -14,7 +14,15 @@ import {
 	createTestSection,
 } from "@wijha/domain/test";
 import { omit, range } from "es-toolkit";
-import { collection, collectionGroup, deleteDoc, doc, getDocs, setDoc } from "firebase/firestore";
+import {
+	collection,
+	collectionGroup,
+	deleteDoc,
+	doc,
+	getDocs,
+	setDoc,
+	writeBatch,
+} from "firebase/firestore";
 import { createText, createUrl, LARGEST_ITEM, LARGEST_LINK } from "./largestDocuments";
 import {
 	getDatabase,
@@ -80,10 +88,14 @@ describe.each([
 		await assertFails(writeContent(relativePath, document));
 	});
 
-	it("denies a write after the account is deleted", async () => {
+	it("denies a write that also recreates the page of a deleted account", async () => {
 		await seedDocuments({ [PAGE_PATH]: null });
+		const database = getDatabase();
+		const batch = writeBatch(database)
+			.set(doc(database, PAGE_PATH), { revision: 1, isDeleting: false })
+			.set(doc(database, PAGE_PATH, relativePath), storedDocument);
 
-		await assertFails(setDoc(doc(getDatabase(), PAGE_PATH, relativePath), storedDocument));
+		await assertFails(batch.commit());
 	});
 
 	it("denies a document id with a space", () =>

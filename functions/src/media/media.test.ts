@@ -152,7 +152,9 @@ describe("media on a page", () => {
 	it("omits another owner's image", async () => {
 		const { url } = await createOwnerWithImage();
 		await site.createOwner({ handle: "other-media", content: createContentWithImages(url, url) });
-		expect(await site.fetchText("/other-media")).not.toContain("<img");
+		const response = await site.fetchPath("/other-media");
+		expect(response.status).toBe(200);
+		expect(await response.text()).not.toContain("<img");
 	});
 
 	it("is served with immutable caching", async () => {
