@@ -114,7 +114,7 @@ export const THEME_PRESETS: Record<ThemePresetId, ThemePreset> = {
 		bgColor: "#0B241F",
 		accentColor: "#F0DDB0",
 		buttonStyle: "rounded",
-		fontAr: "reem-kufi",
+		fontAr: "el-messiri",
 		fontEn: "fraunces",
 	},
 	dune: {
