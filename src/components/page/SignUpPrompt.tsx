@@ -12,10 +12,18 @@ interface SignUpPromptProps {
 
 /** What a guest sees in place of a feature that needs an account. */
 export function SignUpPrompt(props: SignUpPromptProps): ReactNode {
+	return (
+		<EmptyState {...props}>
+			<SignUpButtons />
+		</EmptyState>
+	);
+}
+
+export function SignUpButtons(): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	return (
-		<EmptyState {...props}>
+		<>
 			<Button
 				label={t("page.guest.createAccount")}
 				onPress={() => navigation.navigate("CreateAccount")}
@@ -25,6 +33,6 @@ export function SignUpPrompt(props: SignUpPromptProps): ReactNode {
 				label={t("page.guest.signIn")}
 				onPress={() => navigation.navigate("SignIn")}
 			/>
-		</EmptyState>
+		</>
 	);
 }

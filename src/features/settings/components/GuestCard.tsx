@@ -1,29 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Button } from "@/components/ui/Button";
+import { SignUpButtons } from "@/components/page/SignUpPrompt";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 
 export function GuestCard(): ReactNode {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	return (
 		<Card isRaised style={styles.card}>
 			<Text variant="button">{t("settings.guest.title")}</Text>
 			<Text color="textSecondary" style={styles.message}>
 				{t("settings.guest.message")}
 			</Text>
-			<Button
-				label={t("page.guest.createAccount")}
-				onPress={() => navigation.navigate("CreateAccount")}
-			/>
-			<Button
-				variant="link"
-				label={t("page.guest.signIn")}
-				onPress={() => navigation.navigate("SignIn")}
-			/>
+			<SignUpButtons />
 		</Card>
 	);
 }
