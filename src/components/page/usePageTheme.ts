@@ -1,14 +1,12 @@
-import { type PageTheme, PLAN_LIMITS, PRESET_THEME_FIELDS, resolvePageTheme } from "@wijha/domain";
+import { applyPageFieldLimits, type PageTheme, resolvePageTheme } from "@wijha/domain";
 import { useShallow } from "zustand/react/shallow";
 import { usePlan } from "@/stores/accountStore";
 import { usePageStore } from "@/stores/pageStore";
 
 /** The theme that visitors see: custom colours and fonts apply only while the plan includes them. */
 export function usePageTheme(): PageTheme {
-	const { customTheme } = PLAN_LIMITS[usePlan()];
+	const plan = usePlan();
 	return usePageStore(
-		useShallow(({ content }) =>
-			resolvePageTheme(customTheme ? content.page : { ...content.page, ...PRESET_THEME_FIELDS }),
-		),
+		useShallow(({ content }) => resolvePageTheme(applyPageFieldLimits(content.page, plan))),
 	);
 }

@@ -47,19 +47,24 @@ export function findPlanOverflow(content: PageContent, plan: Plan): PlanOverflow
 
 /** Returns the part of `content` that `plan` may publish. Stored content is unchanged, so an upgrade restores the rest. */
 export function applyPlanLimits(content: PageContent, plan: Plan): PageContent {
-	const limits = PLAN_LIMITS[plan];
 	const overflow = findPlanOverflow(content, plan);
 	return {
-		page: {
-			...content.page,
-			...(limits.customTheme ? {} : PRESET_THEME_FIELDS),
-			hideBadge: limits.badgeRemoval && content.page.hideBadge,
-		},
+		page: applyPageFieldLimits(content.page, plan),
 		blocks: content.blocks.filter(
 			({ id }) => !overflow.links.has(id) && !overflow.sections.has(id),
 		),
 		menuCategories: content.menuCategories.filter(({ id }) => !overflow.menuCategories.has(id)),
 		menuItems: content.menuItems.filter(({ id }) => !overflow.menuItems.has(id)),
+	};
+}
+
+/** Returns `page` without the custom theme and the badge removal that `plan` does not include. */
+export function applyPageFieldLimits(page: PageFields, plan: Plan): PageFields {
+	const limits = PLAN_LIMITS[plan];
+	return {
+		...page,
+		...(limits.customTheme ? {} : PRESET_THEME_FIELDS),
+		hideBadge: limits.badgeRemoval && page.hideBadge,
 	};
 }
 
