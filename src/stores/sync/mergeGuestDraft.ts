@@ -1,8 +1,8 @@
 import {
 	CONTENT_COLLECTIONS,
+	fillEmptySlots,
 	getNextPosition,
 	hasLocalizedText,
-	type LocalizedText,
 	type PageContent,
 	type PageFields,
 	POSITION_STEP,
@@ -42,10 +42,6 @@ function fillEmptyFields(page: PageFields, draftPage: PageFields): PageFields {
 		avatarUrl: page.avatarUrl ?? draftPage.avatarUrl,
 		openingHours: page.openingHours ?? draftPage.openingHours,
 	};
-}
-
-function fillEmptySlots(text: LocalizedText, draftText: LocalizedText): LocalizedText {
-	return { ar: text.ar || draftText.ar, en: text.en || draftText.en };
 }
 
 function appendDocuments<Document extends PositionedDocument>(

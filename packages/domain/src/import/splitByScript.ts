@@ -1,5 +1,5 @@
 import { maxBy } from "es-toolkit";
-import { hasArabicLetters, LANGUAGES, type LocalizedText } from "../text";
+import { hasArabicLetters, type LocalizedText } from "../text";
 
 const LATIN_WORD_PATTERN = /[a-zà-ž]{3}/i;
 const SIZE_PATTERN = /^\W*(?:x*[a-z]|[\d. ]+(?:ml|l|g|kg|oz|cm))\W*$/i;
@@ -39,14 +39,4 @@ function isLikelyTranslation({ en, ar }: LocalizedText): boolean {
 		!LATIN_WORD_PATTERN.test(ar) &&
 		lengthRatio >= MIN_TRANSLATION_LENGTH_RATIO
 	);
-}
-
-/** Fills each empty slot of `text` from fallbackText. */
-export function fillEmptySlots(text: LocalizedText, fallbackText: LocalizedText): LocalizedText {
-	return { en: text.en || fallbackText.en, ar: text.ar || fallbackText.ar };
-}
-
-/** Whether fillEmptySlots would keep all of otherText. */
-export function fitsEmptySlots(text: LocalizedText, otherText: LocalizedText): boolean {
-	return LANGUAGES.every((language) => text[language] === "" || otherText[language] === "");
 }

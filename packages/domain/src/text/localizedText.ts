@@ -51,3 +51,13 @@ export function resolveLocalizedText(
 	}
 	return { text: localizedText[language], language };
 }
+
+/** Fills each empty slot of `text` from fallbackText. */
+export function fillEmptySlots(text: LocalizedText, fallbackText: LocalizedText): LocalizedText {
+	return { en: text.en || fallbackText.en, ar: text.ar || fallbackText.ar };
+}
+
+/** Whether fillEmptySlots would keep all of otherText. */
+export function fitsEmptySlots(text: LocalizedText, otherText: LocalizedText): boolean {
+	return LANGUAGES.every((language) => text[language] === "" || otherText[language] === "");
+}

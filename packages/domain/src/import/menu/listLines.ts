@@ -1,7 +1,7 @@
 import { maxBy } from "es-toolkit";
-import { hasLocalizedText, type LocalizedText } from "../../text";
+import { fillEmptySlots, fitsEmptySlots, hasLocalizedText, type LocalizedText } from "../../text";
 import { hasContent, parseChatLine, trimDecoration } from "../chatLines";
-import { fillEmptySlots, fitsEmptySlots, splitByScript } from "../splitByScript";
+import { splitByScript } from "../splitByScript";
 import { type ImportedItem, MAX_CELL_LENGTH, type RowResult, rejectRow } from "./importedItem";
 import { parseDescription, parseItemLine } from "./parseItemLine";
 

@@ -11,9 +11,8 @@ import {
 	type PageEdit,
 	POSITION_STEP,
 } from "../../page";
-import { hasLocalizedText, LANGUAGES, type LocalizedText } from "../../text";
+import { fillEmptySlots, hasLocalizedText, LANGUAGES, type LocalizedText } from "../../text";
 import { getComparisonKey } from "../comparisonKey";
-import { fillEmptySlots } from "../splitByScript";
 import type { ImportedItem } from "./importedItem";
 import { matchMenuItems } from "./matchMenuItems";
 

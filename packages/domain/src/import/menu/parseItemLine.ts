@@ -1,6 +1,7 @@
 import { CALORIE_UNIT_PATTERN, getCurrencyDecimalCount, parseCalories } from "../../menu";
+import { fillEmptySlots } from "../../text";
 import { trimDecoration } from "../chatLines";
-import { fillEmptySlots, splitByScript } from "../splitByScript";
+import { splitByScript } from "../splitByScript";
 import { parsePriceCell } from "./cellValues";
 import { createImportedItem, type ImportedItem, type RowResult, rejectRow } from "./importedItem";
 import { findLineAmounts, type LineAmount } from "./lineAmounts";

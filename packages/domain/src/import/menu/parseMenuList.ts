@@ -1,5 +1,4 @@
-import { EMPTY_LOCALIZED_TEXT } from "../../text";
-import { fillEmptySlots, fitsEmptySlots } from "../splitByScript";
+import { EMPTY_LOCALIZED_TEXT, fillEmptySlots, fitsEmptySlots } from "../../text";
 import {
 	createImportedItem,
 	type ImportedItem,

@@ -2,11 +2,12 @@ import { compact } from "es-toolkit";
 import { parseCalories } from "../../menu";
 import {
 	EMPTY_LOCALIZED_TEXT,
+	fillEmptySlots,
 	hasArabicLetters,
 	hasLocalizedText,
 	type LocalizedText,
 } from "../../text";
-import { fillEmptySlots, splitByScript } from "../splitByScript";
+import { splitByScript } from "../splitByScript";
 import {
 	isBlankCell,
 	parseAllergensCell,
